@@ -1,0 +1,5 @@
+export * from './files';
+export * from './install-status';
+export * from './release';
+export * from './route';
+export * from './stored-entry';
