@@ -1,4 +1,6 @@
 export * from './files';
+export * from './http/http-source';
+export { stylePath } from './http/staging-paths';
 export * from './install-status';
 export * from './release';
 export * from './route';
