@@ -80,7 +80,7 @@ export const STARTER_LABELS: FamilyLabels = {
   },
   'Chocolate Classical Sans': {
     popularity: 18,
-    designer: 'Moonlit Owen',
+    designer: 'Tian Haidong, Moonlit Owen',
     tags: { '/Sans/Humanist': 70, '/Expressive/Calm': 70 },
   },
 
@@ -367,6 +367,11 @@ export const STARTER_LABELS: FamilyLabels = {
     popularity: 42,
     designer: 'Zess Type',
     tags: { '/Sans/Grotesque': 60, '/Expressive/Loud': 95 },
+  },
+  'Suez One': {
+    popularity: 40,
+    designer: 'Michal Sahar',
+    tags: { '/Serif/Modern': 60, '/Expressive/Loud': 75, '/Seasonal/Hanukkah': 90 },
   },
   'Bungee Spice': {
     popularity: 35,
