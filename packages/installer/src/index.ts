@@ -1,7 +1,12 @@
+export * from './engine/create-installer';
+export * from './events';
 export * from './files';
 export * from './http/http-source';
 export { stylePath } from './http/staging-paths';
 export * from './install-status';
-export * from './release';
+export type { ErrorCode, Installation } from './installation';
+export { installerReducer, type InstallerState } from './reducer';
+export { postscriptNamesOf, releaseOf, releaseSchema, styleNamed, type Release } from './release';
 export * from './route';
+export * from './selectors';
 export * from './stored-entry';
