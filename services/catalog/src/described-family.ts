@@ -21,6 +21,8 @@ export interface Shape {
   contrast: number;
   /** Degrees of forward lean. */
   slant: number;
+  /** The width of T's foot over that of its stem: about 1 for a sans, over 1.5 with serifs. */
+  serif: number;
   fixedPitch: boolean;
   /** 0 and O can be told apart, and so can 1, l and I. */
   distinctConfusables: boolean;

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { Line } from '@letterloft/catalog';
 import { mapValues } from 'es-toolkit';
+import { toLine } from '../../src/line';
 import { alphabetOf, ALPHABETIC_SCRIPTS } from '../../src/measure/alphabets';
 
 /** By language where its letters set it apart within its script, else by script. Each fits a narrow card. */
@@ -50,7 +50,4 @@ const firstLetters = Object.fromEntries(
 );
 
 /** The line that shows off a writing system, by language tag or script code. Equal texts share one image. */
-export const SAMPLES: Record<string, Line> = mapValues({ ...WRITTEN, ...firstLetters }, (text) => ({
-  id: `s${createHash('sha256').update(text).digest('hex').slice(0, 6)}`,
-  text,
-}));
+export const SAMPLES: Record<string, Line> = mapValues({ ...WRITTEN, ...firstLetters }, toLine);

@@ -1,4 +1,4 @@
-import { mapValues, meanBy, range, round, sumBy } from 'es-toolkit';
+import { mapValues, meanBy, range, round, sum, sumBy } from 'es-toolkit';
 import type { Shape } from '../described-family';
 import { hasCodeLigatures, hasDistinctConfusables, isFixedPitch } from './coding-traits';
 import type { Face } from './face';
@@ -26,12 +26,21 @@ function slantOf(stemmed: readonly Outline[]): number {
   return edges.find(({ height }) => (remaining -= height) <= 0)?.degrees ?? 0;
 }
 
-/** Level cuts that miss the serifs and the crossbars. */
-function stemWidths(outline: Outline): number[] {
+/** The widths of the strokes that a level cut meets, `share` of the way up a letter. */
+function widthsAt(outline: Outline, share: number): number[] {
   const { bottom, top } = outline.bounds;
-  return [0.25, 0.35, 0.65].flatMap((share) =>
-    inkAlong(outline, [0, bottom + (top - bottom) * share]).map(lengthOf),
-  );
+  return inkAlong(outline, [0, bottom + (top - bottom) * share]).map(lengthOf);
+}
+
+/** These heights miss the serifs and the crossbars. */
+function stemWidths(outline: Outline): number[] {
+  return [0.25, 0.35, 0.65].flatMap((share) => widthsAt(outline, share));
+}
+
+function footOverStem(outline: Outline): number {
+  const foot = Math.max(...[0.01, 0.025, 0.05].map((share) => sum(widthsAt(outline, share))));
+  const stem = sum(widthsAt(outline, 0.35));
+  return stem > 0 ? foot / stem : 1;
 }
 
 /** Cuts through the centre in every direction, so that a diagonal stress is found too. */
@@ -59,6 +68,7 @@ export function shapeOf(face: Face, script: string): Shape {
     weight: stem / heights.capHeight,
     contrast: median(letterforms(face, lettersLike('oO0')).map(contrastOf)) ?? 0,
     slant,
+    serif: letterforms(face, 'T').map(footOverStem)[0] ?? 1,
   };
   return {
     // Adding zero turns -0 into what JSON gives back.
