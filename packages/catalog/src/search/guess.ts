@@ -1,0 +1,176 @@
+import { isDescription, lookAlikes, matchQuery } from './match';
+import { nonEmpty, SCORES, type Matches } from './rank';
+import { isFiller, isTerm, keyOf, possibleStems, readQuery, type Part } from './read-query';
+import { byPopularity, type SearchIndex } from './search-index';
+
+/** One idea of what a half-typed or misspelt query was meant to be. */
+type Guess = (index: SearchIndex, parts: Part[]) => Matches | undefined;
+
+/** The fewest letters from which each kind of guess is more often right than wrong. */
+const MIN_LENGTH = { start: 3, slip: 4, slipInStart: 5, termBesideNames: 5, twoEdits: 7 };
+const MAX_REWRITES = 8;
+/** Puts the best guess below the worst real match, boosted or not. */
+const GUESS_WEIGHT = SCORES.nearMiss / SCORES.name / 2;
+
+/** The query's words with `count` parts from `at` replaced by a key, which may be a stem. */
+function rewrite(parts: Part[], at: number, count: number, key: string): string[] {
+  const words = parts.map((part) => part.text);
+  words.splice(at, count, key.replace('*', ''));
+  return words;
+}
+
+function firstThatFinds(index: SearchIndex, rewrites: string[][]): Matches | undefined {
+  for (const words of rewrites.slice(0, MAX_REWRITES)) {
+    const matches = matchQuery(index, readQuery(words, index.terms));
+    if (matches.tiers.some((tier) => tier.score > SCORES.nearMiss)) return matches;
+  }
+  return undefined;
+}
+
+function familiesNamed({ names }: SearchIndex, keys: string[]): Matches {
+  return { tiers: nonEmpty([{ score: SCORES.nearMiss, families: byPopularity(names.getAll(keys)) }]) };
+}
+
+const withoutFillers = (parts: Part[]): Part[] => parts.filter((part) => !isFiller(part));
+
+/** "handw", "rounded sa", "back to sch" */
+const halfTypedTerm: Guess = (index, parts) =>
+  firstThatFinds(
+    index,
+    parts.flatMap((_, at) =>
+      index.terms
+        .startingWith(keyOf(parts.slice(at)))
+        .slice(0, MAX_REWRITES)
+        .map((key) => rewrite(parts, at, parts.length, key)),
+    ),
+  );
+
+/** "helv", "helvetika", "comic sans ms", "futura cyrillic" */
+const wellKnownFont: Guess = (index, typed) => {
+  const { substitutes } = index;
+  const parts = withoutFillers(typed);
+  for (let count = parts.length; count > 0; count--) {
+    const key = keyOf(parts.slice(0, count));
+    const rest = parts.slice(count);
+    const isWholeName = rest.every(isTerm) && !parts.slice(0, count).every(isTerm);
+    const [substitute] = substitutes.getAll([
+      key,
+      ...(isWholeName && key.length >= MIN_LENGTH.start ? substitutes.startingWith(key) : []),
+      ...(isWholeName && key.length >= MIN_LENGTH.slip ? substitutes.oneSlipFrom(key) : []),
+    ]);
+    if (substitute) return lookAlikes(index, substitute, rest.filter(isTerm));
+  }
+  return undefined;
+};
+
+/** "impall", "vernon ad" */
+const halfTypedDesigner: Guess = (index, parts) => {
+  if (keyOf(parts).length < MIN_LENGTH.start) return undefined;
+  const keys = index.designerWords.startingWith(keyOf(parts.slice(-1)));
+  return firstThatFinds(
+    index,
+    keys.map((key) => rewrite(parts, -1, 1, key)),
+  );
+};
+
+function respelt(minLength: number, spellings: (index: SearchIndex, word: string) => string[]): Guess {
+  return (index, parts) => {
+    const words = parts.filter((part) => !isTerm(part));
+    const unknown = words.filter(({ text }) => index.nameWords.get(text).length === 0);
+    const rewrites = (unknown.length > 0 ? unknown : words)
+      .filter(({ text }) => text.length >= minLength)
+      .flatMap((part) =>
+        spellings(index, part.text).map((key) => rewrite(parts, parts.indexOf(part), 1, key)),
+      );
+    return firstThatFinds(index, rewrites);
+  };
+}
+
+function termsOneSlipFrom({ terms }: SearchIndex, text: string): string[] {
+  const stems = possibleStems(text).filter((stem) => stem.length > MIN_LENGTH.slipInStart);
+  return [
+    ...terms.oneSlipFrom(text),
+    ...stems.flatMap((stem) => terms.oneSlipFrom(stem)).filter((key) => key.endsWith('*')),
+  ];
+}
+
+/** "playfiar", "noto snas" */
+const slipInName = respelt(MIN_LENGTH.slip, ({ nameWords }, word) => nameWords.oneSlipFrom(word));
+
+/** "weding script", "impalari" */
+const slipInOtherWord = respelt(MIN_LENGTH.slip, (index, word) => [
+  ...termsOneSlipFrom(index, word),
+  ...index.designerWords.oneSlipFrom(word),
+]);
+
+/** "art deko", "без засечик" */
+const slipInPhrase: Guess = (index, parts) =>
+  parts.length > 1 && keyOf(parts).length >= MIN_LENGTH.slip
+    ? firstThatFinds(
+        index,
+        termsOneSlipFrom(index, keyOf(parts)).map((key) => rewrite(parts, 0, parts.length, key)),
+      )
+    : undefined;
+
+/** "monste" for Montserrat, "caligr" */
+const slipInHalfTypedWord = respelt(MIN_LENGTH.slipInStart, ({ nameWords, terms }, word) => [
+  ...nameWords.startingOneSlipFrom(word),
+  ...terms.startingOneSlipFrom(word),
+]);
+
+/** "maguntia", "plexmono", "快乐" */
+const insideName: Guess = (index, parts) => {
+  const key = keyOf(withoutFillers(parts));
+  const isTelling = key.length >= MIN_LENGTH.slip || /[\u4e00-\ud7a3]/.test(key);
+  return isTelling ? familiesNamed(index, index.names.containing(key)) : undefined;
+};
+
+/** "monserat" */
+const nameSpeltByEar: Guess = (index, parts) => {
+  const key = keyOf(withoutFillers(parts));
+  return key.length >= MIN_LENGTH.twoEdits ? familiesNamed(index, index.names.twoEditsFrom(key)) : undefined;
+};
+
+/** "playfare", "caligrafy" */
+const wordSpeltByEar = respelt(MIN_LENGTH.twoEdits, ({ nameWords, substitutes, terms }, word) =>
+  [nameWords, substitutes, terms].flatMap((lexicon) => lexicon.twoEditsFrom(word)),
+);
+
+/** "free fonts" */
+const anyFont: Guess = ({ families }, parts) =>
+  parts.every(isFiller) ? { tiers: [{ score: SCORES.term, families }] } : undefined;
+
+function guessesFor(parts: Part[], bestScore = 0): Guess[] {
+  if (bestScore >= SCORES.alias) return [];
+  if (isDescription(parts)) return bestScore > 0 ? [] : [halfTypedTerm];
+  if (bestScore > SCORES.nearMiss) {
+    const followsTerms = parts.length > 1 && isDescription(parts.slice(0, -1));
+    return followsTerms || keyOf(parts.slice(-1)).length >= MIN_LENGTH.termBesideNames ? [halfTypedTerm] : [];
+  }
+  if (bestScore > 0) return [slipInName, halfTypedTerm];
+  return [
+    anyFont,
+    halfTypedTerm,
+    wellKnownFont,
+    slipInName,
+    halfTypedDesigner,
+    slipInOtherWord,
+    slipInPhrase,
+    insideName,
+    slipInHalfTypedWord,
+    nameSpeltByEar,
+    wordSpeltByEar,
+  ];
+}
+
+/** Adds the first guess that finds anything. The less that the query found as typed, the more are tried. */
+export function addGuess(index: SearchIndex, parts: Part[], found: Matches): Matches {
+  for (const guess of guessesFor(parts, found.tiers[0]?.score)) {
+    const guessed = guess(index, parts);
+    if (!guessed?.tiers.length) continue;
+    if (found.tiers.length === 0) return guessed;
+    const below = guessed.tiers.map(({ score, families }) => ({ score: score * GUESS_WEIGHT, families }));
+    if (!guessed.substitutedFont) return { tiers: [...found.tiers, ...below] };
+  }
+  return found;
+}

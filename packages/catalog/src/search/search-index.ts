@@ -1,0 +1,64 @@
+import type { CatalogManifest, Family } from '../manifest';
+import { foldAll } from './fold';
+import { Lexicon } from './lexicon';
+import { indexTerms, type Term } from './terms';
+
+export type Substitute = CatalogManifest['substitutes'][number];
+
+export interface SearchIndex {
+  manifest: CatalogManifest;
+  /** The most popular first. */
+  families: Family[];
+  /** Names and aliases, without their spaces. */
+  names: Lexicon<Family>;
+  nameWords: Lexicon<Family>;
+  /** The credits that hold each word. */
+  designerWords: Lexicon<string>;
+  substitutes: Lexicon<Substitute>;
+  terms: Lexicon<Term>;
+}
+
+export function byPopularity(families: readonly Family[]): Family[] {
+  return families.slice().sort((a, b) => b.popularity - a.popularity);
+}
+
+function forEachFolded<T>(
+  items: T[],
+  textOf: (item: T) => string,
+  use: (words: string[], item: T) => void,
+): void {
+  const folded = foldAll(items.map(textOf));
+  items.forEach((item, i) => use(folded[i]?.split(' ') ?? [], item));
+}
+
+export function buildIndex(manifest: CatalogManifest): SearchIndex {
+  const families = byPopularity(manifest.families);
+  const names = new Lexicon<Family>();
+  const nameWords = new Lexicon<Family>();
+  const addName = (words: string[], family: Family): void => {
+    names.add(words.join(''), family);
+    words.forEach((word) => nameWords.add(word, family));
+  };
+  forEachFolded(families, (family) => family.name, addName);
+  forEachFolded(
+    families.flatMap((family) => family.aliases?.map((alias) => ({ alias, family })) ?? []),
+    ({ alias }) => alias,
+    (words, { family }) => addName(words, family),
+  );
+
+  const designerWords = new Lexicon<string>();
+  forEachFolded(
+    Array.from(new Set(families.map((family) => family.designer))),
+    (credit) => credit,
+    (words, credit) => words.forEach((word) => designerWords.add(word, credit)),
+  );
+
+  const substitutes = new Lexicon<Substitute>();
+  forEachFolded(
+    manifest.substitutes,
+    (substitute) => substitute.name,
+    (words, substitute) => substitutes.add(words.join(''), substitute),
+  );
+
+  return { manifest, families, names, nameWords, designerWords, substitutes, terms: indexTerms(manifest) };
+}
