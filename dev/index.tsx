@@ -10,9 +10,13 @@ import { devFetch } from './browser/dev-fetch';
 import { devNetwork } from './browser/dev-network';
 import { devSettings } from './browser/dev-settings';
 import { DevPanel } from './browser/panel/DevPanel';
+import { setUpAndroid } from './browser/routes/android';
 import { setUpDesktop } from './browser/routes/desktop';
+import { setUpPack, setUpProfile } from './browser/routes/ios';
 import { withRegistrarFaults } from './browser/routes/registrar-faults';
 import { MANIFEST_URL } from './browser/served-catalog';
+
+const SET_UP = { system: setUpDesktop, pack: setUpPack, profile: setUpProfile, folder: setUpAndroid };
 
 async function launch(): Promise<void> {
   const routeId = devSettings.get().route;
@@ -25,7 +29,7 @@ async function launch(): Promise<void> {
     loadFace,
     analytics: loggedAnalytics,
   };
-  const { route, outsideActions } = await setUpDesktop(ports);
+  const { route, outsideActions } = await SET_UP[routeId](ports);
   const store = createStore({
     ...ports,
     routes: [{ ...route, registrar: withRegistrarFaults(route.registrar) }],

@@ -13,4 +13,6 @@ export interface RouteSetup {
   outsideActions(): Promise<OutsideAction[]>;
 }
 
-export type SetUpRoute = (ports: Omit<Ports, 'routes'>) => Promise<RouteSetup>;
+export type RoutePorts = Omit<Ports, 'routes'>;
+
+export type SetUpRoute = (ports: RoutePorts) => Promise<RouteSetup>;
