@@ -6,6 +6,9 @@ const IGNORED =
 const SEPARATORS =
   /[^\n a-z0-9\u00df-\u05bd\u05d0-\u05f2\u0620-\u10ff\u1200-\u1fff\u3005\u3041-\u30fa\u30fc-\ud7a3]/g;
 
+/** "The" and "for the", which are written as part of the next word. */
+const ARABIC_ARTICLE = /(?<![\u0620-\u06ff])[ال]ل(?=[\u0620-\u06ff])/g;
+
 /** Letters that people type for one another and that Unicode does not decompose. */
 // prettier-ignore
 const PLAIN_LETTERS: Record<string, string> = {
@@ -24,6 +27,7 @@ export function foldLetters(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED, '')
+    .replace(ARABIC_ARTICLE, '')
     .normalize('NFC')
     .replace(VARIANT_LETTERS, plainLetter);
 }

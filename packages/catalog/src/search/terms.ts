@@ -30,7 +30,7 @@ function addVocabularies(terms: Lexicon<Term>): void {
     collect('language', vocabulary.languages);
     collect('script', vocabulary.scripts);
   }
-  const folded = foldLetters(lists.join('\n').replaceAll(' ', '')).split('\n');
+  const folded = foldLetters(lists.join('\n')).replaceAll(' ', '').split('\n');
   meanings.forEach((term, i) => folded[i]?.split(',').forEach((key) => terms.add(key, term)));
 }
 
