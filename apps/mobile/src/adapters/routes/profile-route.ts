@@ -82,7 +82,7 @@ export function createProfileRoute({
     },
 
     async unregister(postscriptNames) {
-      const installed = await registrar.listRegistered(postscriptNames);
+      const installed = await registrar.listRegistered();
       return postscriptNames.some((name) => installed.includes(name)) ? leftToSettings() : { kind: 'ok' };
     },
 
