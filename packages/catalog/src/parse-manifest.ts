@@ -43,6 +43,7 @@ function soundEntries<T extends { id: string }>(
 
 /** Checks a downloaded manifest. A bad family or shelf is skipped; anything else that is wrong refuses it whole. */
 export function parseManifest(text: string): ParsedManifest {
+  if (new TextEncoder().encode(text).length > MAX_MANIFEST_BYTES) return { kind: 'broken' };
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
   if (!json.success) return { kind: 'broken' };
   if (v.is(newerFormat, json.output)) return { kind: 'newerFormat' };
