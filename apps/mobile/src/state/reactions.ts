@@ -1,0 +1,47 @@
+import { catalogChanged, installSucceeded } from '@letterloft/installer';
+import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import { analyticsEventOf } from './analytics';
+import { catalogReceived, refreshCatalog } from './catalog';
+import { guideOpened } from './notices';
+import type { Ports } from './ports';
+import { PREFS_KEY, storedPrefs, usageExplained } from './prefs';
+import type { AppDispatch, RootState } from './store';
+
+/** What follows from an event, besides the change of state. */
+export function createReactions(ports: Ports): Middleware {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
+
+  startListening({
+    predicate: (_, state, previous) => previous.environment.ready && state.prefs !== previous.prefs,
+    effect: (_, { getState }) => ports.storage.setItem(PREFS_KEY, storedPrefs.encode(getState().prefs)),
+  });
+
+  startListening({
+    predicate: (_, state, previous) => state.environment.online && !previous.environment.online,
+    effect: (_, { dispatch }) => dispatch(refreshCatalog()),
+  });
+
+  startListening({
+    actionCreator: catalogReceived,
+    effect: (_, { dispatch }) => void dispatch(catalogChanged()),
+  });
+
+  startListening({
+    actionCreator: installSucceeded,
+    effect: ({ payload }, { dispatch, getState }) => {
+      if (getState().prefs.usageExplained) return;
+      dispatch(usageExplained());
+      dispatch(guideOpened({ ...payload, kind: 'usage' }));
+    },
+  });
+
+  startListening({
+    predicate: (_, state) => state.prefs.analyticsEnabled,
+    effect: (action) => {
+      const event = analyticsEventOf(action);
+      if (event) ports.analytics?.track(event);
+    },
+  });
+
+  return middleware;
+}
