@@ -1,0 +1,72 @@
+import type { Artwork, Family } from '@letterloft/catalog';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWords } from '../i18n/format';
+import { MARGIN, TOUCH_TARGET, useTheme } from '../theme/theme';
+import { Card, CARD_INSETS } from './Card';
+import { Facts } from './Facts';
+import { FamilyName } from './FamilyName';
+import { Lettering } from './Lettering';
+import { SLOTS } from './lettering-fit';
+import { Tappable } from './Tappable';
+
+interface Props {
+  family: Family;
+  width: number;
+  lines: Artwork[];
+  /** Live text, under the lines. */
+  children?: ReactNode;
+  /** Said by screen readers after the caption, for what `children` show. */
+  remark?: string;
+  control: ReactNode;
+  onPress: () => void;
+}
+
+export function FamilyCard({
+  family,
+  width,
+  lines,
+  children,
+  remark,
+  control,
+  onPress,
+}: Props): ReactElement {
+  const { t } = useWords();
+  const { colors } = useTheme();
+  const maxWidth = width - CARD_INSETS;
+  const facts = [
+    family.name,
+    ...(family.kanaOnly ? [t('shelf.kanaOnly')] : []),
+    t('common.styles', { count: family.styles.length }),
+  ];
+  return (
+    <Card testID={`family-${family.id}`} style={{ width }}>
+      <Tappable
+        label={(remark ? [...facts, remark] : facts).join(', ')}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <FamilyName family={family} slot={SLOTS.name} maxWidth={maxWidth} />
+        {lines.map((line, index) => (
+          <Lettering
+            key={index}
+            artwork={line}
+            slot={SLOTS.line}
+            maxWidth={maxWidth}
+            ink={colors.muted}
+            colorFont={family.colorFont}
+          />
+        ))}
+        {children}
+        <Facts facts={facts} numberOfLines={2} style={styles.caption} />
+      </Tappable>
+      <View style={styles.control}>{control}</View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 12, paddingBottom: 16 },
+  caption: { marginTop: 'auto', paddingTop: 8, marginEnd: TOUCH_TARGET - 12 },
+  control: { position: 'absolute', end: 4, bottom: 4 },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { READING_WIDTH } from '../theme/theme';
+
+/** A scrolling column that stays narrow enough to read on a tablet. */
+export function ReadingPage({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      tabIndex={0}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.column}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+});

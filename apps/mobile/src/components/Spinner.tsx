@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useWords } from '../i18n/format';
+import { useTheme } from '../theme/theme';
+
+export function Spinner(): ReactElement {
+  const { t } = useWords();
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={useTheme().colors.accent}
+      style={{ flexGrow: 1 }}
+    />
+  );
+}
