@@ -1,0 +1,2 @@
+export { planShelves, type PlannedShelf, type ShelfPlan } from './plan';
+export { catalogTexts } from './texts';
