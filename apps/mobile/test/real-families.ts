@@ -1,8 +1,8 @@
 import type { Family } from '@letterloft/catalog';
 import { releaseOf } from '@letterloft/installer';
-import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { sha256Of } from '../../../packages/installer/test/fakes/sample-releases';
 
 const { resolve } = createRequire(import.meta.url);
 
@@ -36,7 +36,7 @@ function realFamily(name: string, version: 'v1' | 'v2' = 'v1') {
     const postscriptName = `${compactName}-${styleName}`;
     const fileUrl = `${assetsUrl}${postscriptName}.ttf`;
     files.set(fileUrl, new Uint8Array(font));
-    const sha256 = createHash('sha256').update(font).digest('hex');
+    const sha256 = sha256Of(font);
     return {
       id: postscriptName,
       familyId: id,
@@ -73,7 +73,8 @@ function realFamily(name: string, version: 'v1' | 'v2' = 'v1') {
     lines: {},
   };
   const names = styles.map((style) => style.postscriptName).sort();
-  return { family, release: releaseOf(family), files, fontPaths, names };
+  const fonts = styles.map((style) => files.get(style.fileUrl) as Uint8Array);
+  return { family, release: releaseOf(family), files, fonts, fontPaths, names };
 }
 
 export type RealFamily = ReturnType<typeof realFamily>;

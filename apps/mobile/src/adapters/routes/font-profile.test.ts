@@ -6,11 +6,8 @@ import { fontProfile } from './font-profile';
 
 type Payload = Record<string, unknown>;
 
-const fontsOf = ({ release, files }: RealFamily) =>
-  release.styles.map((style) => files.get(style.fileUrl) as Uint8Array);
-
 function readBack(family: RealFamily, name = family.release.name) {
-  const text = fontProfile({ ...family.release, name }, fontsOf(family), randomUUID);
+  const text = fontProfile({ ...family.release, name }, family.fonts, randomUUID);
   return parse(text) as Payload & { PayloadContent: Payload[] };
 }
 
@@ -26,7 +23,7 @@ test('holds each font, byte for byte, in a payload of its own', () => {
       PayloadVersion: 1,
     })),
   });
-  expect(profile.PayloadContent.map((payload) => payload.Font)).toEqual(fontsOf(jost));
+  expect(profile.PayloadContent.map((payload) => payload.Font)).toEqual(jost.fonts);
   for (const key of ['PayloadIdentifier', 'PayloadUUID']) {
     expect(new Set([profile, ...profile.PayloadContent].map((payload) => payload[key])).size).toBe(4);
   }
@@ -49,7 +46,7 @@ test.each([
 });
 
 test('a character that XML cannot hold does not spoil the profile', () => {
-  expect(readBack(jost, 'A\u0000B\uD800').PayloadDisplayName).toBe('A\uFFFDB\uFFFD');
+  expect(readBack(jost, 'A\u0000B\uD800').PayloadDisplayName).toBe('A?B?');
 });
 
 test('needs no Buffer, which phones lack', () => {

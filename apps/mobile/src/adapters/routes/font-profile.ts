@@ -26,6 +26,6 @@ export function fontProfile(release: Release, fonts: Uint8Array[], randomUuid: (
         Font: font,
       })),
     },
-    { invalidCharReplacement: '\uFFFD' },
+    { invalidCharReplacement: '?' },
   );
 }

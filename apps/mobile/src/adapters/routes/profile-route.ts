@@ -23,7 +23,8 @@ export const MAX_PROFILE_FONT_BYTES = 64_000_000;
 const handedOverSchema = v.object({
   /** Of every version, since the user may never install the latest. */
   names: v.array(v.string()),
-  /** Of the latest version's styles, in order. */
+  /** The latest version, and the checksums of its styles in order. */
+  version: v.string(),
   checksums: v.array(v.number()),
 });
 
@@ -75,6 +76,7 @@ export function createProfileRoute({
       const earlierNames = (await handedOver.get(release.familyId))?.names ?? [];
       await handedOver.put(release.familyId, {
         names: [...new Set([...earlierNames, ...names])],
+        version: release.version,
         checksums: fonts.map(fontChecksum),
       });
       const opened = await native.openProfile(fontProfile(release, fonts, randomUuid));
@@ -92,9 +94,10 @@ export function createProfileRoute({
     },
 
     async hasVersion(release) {
-      const checksums = (await handedOver.get(release.familyId))?.checksums;
+      const latest = await handedOver.get(release.familyId);
+      if (latest?.version !== release.version) return false;
       const loaded = await native.locateFonts(release.styles.map(nameOnIos));
-      return checksums?.every((checksum, index) => loaded[index]?.checksum === checksum) ?? false;
+      return latest.checksums.every((checksum, index) => loaded[index]?.checksum === checksum);
     },
   };
 
