@@ -1,0 +1,94 @@
+import { STYLE_TAGS, type StyleTag } from '@letterloft/catalog';
+import type { DescribedFamily, Measurements } from '../described-family';
+
+export interface Evidence extends Measurements, Pick<DescribedFamily, 'name' | 'categories' | 'tagScores'> {
+  /** The categories, then the metadata's stroke and further classes. */
+  classes: string[];
+}
+
+/** The highest score among the tags that start with any of `prefixes`. */
+function score({ tagScores }: Evidence, ...prefixes: string[]): number {
+  const matching = Object.entries(tagScores).filter(([tag]) =>
+    prefixes.some((start) => tag.startsWith(start)),
+  );
+  return Math.max(0, ...matching.map(([, value]) => value));
+}
+
+const tagged =
+  (least: number, ...prefixes: string[]) =>
+  (family: Evidence): boolean =>
+    score(family, ...prefixes) >= least;
+
+/** One answer for both, so that no family is serif and sans at once. */
+function strokeOf(family: Evidence): 'serif' | 'sans' | undefined {
+  const stated = family.classes.find((name) => name.endsWith('serif'));
+  if (stated) return stated === 'sans-serif' ? 'sans' : 'serif';
+  const [sans, serif] = [score(family, '/Sans/'), score(family, '/Serif/', '/Slab/')];
+  if (family.categories.includes('handwriting') || Math.max(sans, serif) < 40) return undefined;
+  return serif > sans ? 'serif' : 'sans';
+}
+
+const isSymbols = (family: Evidence): boolean =>
+  family.classes.includes('symbols') || family.scripts[0] === 'Zsym' || score(family, '/Special use/') >= 50;
+
+const isHandwriting = (family: Evidence): boolean =>
+  family.classes.includes('handwriting') || score(family, '/Script/Handwritten') >= 50;
+
+/** Width is compared only among Latin print, since joined hands and other scripts have their own norms. */
+const isLatinPrint = (family: Evidence): boolean =>
+  family.scripts.includes('Latn') && !isSymbols(family) && !isHandwriting(family);
+
+function isFitForCode(family: Evidence): boolean {
+  const { shape, languages, categories, classes } = family;
+  const isPlain = !classes.includes('display') && score(family, '/Theme/') < 50;
+  const isLegible = shape.fixedPitch && shape.distinctConfusables && languages.includes('en');
+  return categories.includes('monospace') && isLegible && isPlain;
+}
+
+const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
+  serif: (family) => strokeOf(family) === 'serif',
+  sans: (family) => strokeOf(family) === 'sans',
+  script: tagged(40, '/Script/Formal', '/Script/Informal', '/Script/Upright Script'),
+  code: isFitForCode,
+  display: ({ classes }) => classes.includes('display'),
+  handwriting: isHandwriting,
+  mono: (family) => family.shape.fixedPitch && !isSymbols(family),
+  slab: (family) => family.classes.includes('slab-serif') || score(family, '/Slab/') >= 50,
+  didone: tagged(50, '/Serif/Didone', '/Serif/Fat Face', '/Serif/Modern'),
+  'old-style': tagged(50, '/Serif/Old Style Garalde', '/Serif/Humanist Venetian'),
+  geometric: tagged(50, '/Sans/Geometric'),
+  humanist: tagged(50, '/Sans/Humanist'),
+  grotesque: tagged(50, '/Sans/Grotesque', '/Sans/Neo Grotesque'),
+  rounded: tagged(50, '/Sans/Rounded'),
+  condensed: (family) => isLatinPrint(family) && family.shape.width < 0.62,
+  wide: (family) => isLatinPrint(family) && family.shape.width > 1,
+  bold: (family) => !isSymbols(family) && family.shape.weight > 0.24,
+  formal: tagged(50, '/Script/Formal'),
+  brush: tagged(50, '/Theme/Brush'),
+  blackletter: tagged(50, '/Theme/Blackletter'),
+  medieval: tagged(50, '/Theme/Medieval'),
+  pixel: tagged(50, '/Theme/Pixel'),
+  stencil: tagged(50, '/Theme/Stencil'),
+  typewriter: (family) =>
+    /typewriter|courier|\belite\b/i.test(family.name) ||
+    (family.shape.fixedPitch && strokeOf(family) === 'serif'),
+  distressed: tagged(50, '/Theme/Distressed'),
+  inline: tagged(50, '/Theme/Inline'),
+  'art-deco': tagged(50, '/Theme/Art Deco'),
+  western: (family) =>
+    score(family, '/Theme/Tuscan') >= 50 ||
+    (score(family, '/Theme/Woodtype') >= 50 && strokeOf(family) === 'serif'),
+  futuristic: tagged(60, '/Theme/Techno', '/Expressive/Futuristic'),
+  vintage: tagged(70, '/Expressive/Vintage'),
+  playful: tagged(60, '/Expressive/Playful'),
+  cute: tagged(60, '/Expressive/Cute'),
+  elegant: tagged(50, '/Expressive/Sophisticated', '/Expressive/Fancy'),
+  spooky: tagged(80, '/Seasonal/Halloween'),
+  school: tagged(50, '/Purpose/Learn To Write'),
+  color: ({ colorFont }) => colorFont,
+  symbols: isSymbols,
+};
+
+export function styleTagsOf(family: Evidence): StyleTag[] {
+  return STYLE_TAGS.filter((tag) => RULES[tag](family));
+}

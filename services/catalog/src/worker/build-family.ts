@@ -1,0 +1,100 @@
+import type { Artwork, Family, FamilyDetails, FontStyle } from '@letterloft/catalog';
+import { omit, pick, sumBy } from 'es-toolkit';
+import type { Measurements } from '../described-family';
+import { drawFamily, type Drawing, type DrawnFamily } from '../draw';
+import { previewCopy } from '../fonts/preview-copy';
+import { extensionOf } from '../fonts/sfnt';
+import { sha256, shortHash } from '../hash';
+import { measureFamily, type MeasuredFamily } from '../measure';
+import type { PlannedFamily } from '../plan/plan-families';
+import { messageOf, type Problem } from '../problem';
+import type { SiteFiles } from '../publish/site-files';
+import { makeStaticStyles, type MadeStyle } from './static-styles';
+
+export interface FamilyJob extends Pick<PlannedFamily, 'id' | 'name' | 'styles'> {
+  primaryScript: string | undefined;
+}
+
+/** All that follows from a family's fonts alone. */
+export interface BuiltFamily extends Pick<Family, 'styles' | 'totalBytes' | 'version'> {
+  measurements: Measurements;
+  drawn: Pick<DrawnFamily, 'imageFormat' | 'name' | 'lines'>;
+  details: Omit<FamilyDetails, 'copyright'>;
+}
+
+export interface Refusal extends Problem {
+  check: string;
+}
+
+function publishFamily(
+  familyId: string,
+  made: MadeStyle[],
+  measured: MeasuredFamily,
+  drawn: DrawnFamily,
+  files: SiteFiles,
+): BuiltFamily {
+  const add = (stem: string, extension: string, bytes: Uint8Array): string =>
+    files.add(`families/${familyId}/${stem}`, extension, bytes);
+  const addImage = (stem: string, { bytes, box, format }: Drawing): Artwork => ({
+    url: add(`previews/${stem}`, format, bytes),
+    box,
+  });
+
+  const styles = made.map(({ bytes, ...style }): FontStyle => ({
+    id: style.id,
+    familyId,
+    ...pick(style, ['styleName', 'weight', 'italic', 'postscriptName', 'macPostscriptName']),
+    fileUrl: add(style.id, extensionOf(bytes), bytes),
+    sha256: sha256(bytes),
+    fileBytes: bytes.length,
+  }));
+  const previews = made.flatMap(({ id, bytes }) => {
+    const copy = previewCopy(bytes);
+    const font = {
+      previewFontUrl: add(`previews/${id}`, extensionOf(copy), copy),
+      previewFontBytes: copy.length,
+    };
+    const rows = drawn.styleRows.filter((row) => row.styleId === id);
+    return rows.map(({ styleId, image }) => ({ styleId, image: addImage(id, image), ...font }));
+  });
+
+  return {
+    styles,
+    totalBytes: sumBy(styles, (style) => style.fileBytes),
+    version: shortHash(
+      styles
+        .map((style) => style.sha256)
+        .sort()
+        .join(),
+    ),
+    measurements: omit(measured, ['ranges']),
+    drawn: pick(drawn, ['imageFormat', 'name', 'lines']),
+    details: {
+      ranges: measured.ranges,
+      ...pick(drawn, ['pangrams', 'metrics']),
+      styles: previews,
+      characterGrids: drawn.characterGrids.map((grid) => ({
+        ...grid,
+        image: addImage(grid.script, grid.image),
+      })),
+    },
+  };
+}
+
+/** Makes, measures, draws and writes a family's styles. A fault in its fonts is returned, never thrown. */
+export async function buildFamily(job: FamilyJob, files: SiteFiles): Promise<BuiltFamily | Refusal> {
+  const remedy = 'Get sound static files from the publisher.';
+  try {
+    const made = makeStaticStyles(job.id, job.name, job.styles);
+    const measured = measureFamily(made, job.primaryScript);
+    const drawn = await drawFamily(job.name, made, measured);
+    const faults = drawn.faults.map(({ kind, subject }) => `${subject} is ${kind}`);
+    if (faults.length > 0)
+      return { check: 'draws-cleanly', reason: `When drawn, ${faults.join(', ')}.`, remedy };
+    return publishFamily(job.id, made, measured, drawn, files);
+  } catch (error) {
+    // A full or read-only disk is not the family's fault.
+    if (error instanceof Error && 'syscall' in error) throw error;
+    return { check: 'has-usable-fonts', reason: `${messageOf(error)}.`, remedy };
+  }
+}
