@@ -98,9 +98,11 @@ export async function drawInColor(layout: Layout, usage: Usage): Promise<Drawing
   const margin = Math.ceil((KEYLINE + MARGIN) * scale);
   const [width, height] = [right - left + 2 * margin, bottom - top + 2 * margin];
   const { data } = canvas.getContext('2d').getImageData(left - margin, top - margin, width, height);
-  const bytes = await sharp(data, { raw: { width, height, channels: 4 } })
-    .webp({ quality: 80, alphaQuality: 70, smartSubsample: true })
-    .toBuffer();
+  const pixels = sharp(data, { raw: { width, height, channels: 4 } });
+  // Flat colours are lighter without loss, and gradients with it.
+  const flat = await pixels.clone().webp({ nearLossless: true, quality: 20, effort: 2 }).toBuffer();
+  const shaded = await pixels.webp({ quality: 70, alphaQuality: 40 }).toBuffer();
+  const bytes = flat.length < shaded.length ? flat : shaded;
   const units = (pixels: number): number => Math.round(pixels / scale);
   return { bytes, box: [units(width), units(height), units(baseline - top + margin)], format: 'webp' };
 }

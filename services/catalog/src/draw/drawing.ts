@@ -18,7 +18,7 @@ export interface Usage {
 }
 
 export const USAGES = {
-  name: { points: 30, thinnestStroke: 3.6 },
+  name: { points: 30, thinnestStroke: 4.2 },
   line: { points: 15, thinnestStroke: 4.2 },
   title: { points: 36, thinnestStroke: 2.5 },
   grid: { points: 16, thinnestStroke: 4.2 },

@@ -1,5 +1,5 @@
 import { LETTER_HEIGHT_UNITS } from '@letterloft/catalog';
-import { chunk } from 'es-toolkit';
+import { chunk, clamp } from 'es-toolkit';
 import type { Face, PlacedGlyph } from '../measure/face';
 import { centerOf, unionOf, type Bounds, type Outline } from '../measure/outline';
 import { textRuns, type TextRun } from './text-runs';
@@ -33,7 +33,7 @@ const GRID_GAP = 0.3;
 
 /** Half of the Latin alphabet. */
 const MOST_COLUMNS = 13;
-const MOST_ROWS = 8;
+const MOST_ROWS = 11;
 
 export function unitsPerEm({ letterHeight }: Setting): number {
   return LETTER_HEIGHT_UNITS / letterHeight;
@@ -79,7 +79,9 @@ export function layOutGrid(setting: Setting, characters: readonly string[], righ
   const { top, bottom } = unionOf(bounds);
   const [width, gap] = [GRID_WIDTH * setting.letterHeight, GRID_GAP * setting.letterHeight];
   const widest = Math.max(...bounds.map(({ left, right }) => right - left));
-  const columns = Math.max(1, Math.min(MOST_COLUMNS, Math.floor(width / (widest + gap))));
+  const fitting = clamp(Math.floor(width / (widest + gap)), 1, MOST_COLUMNS);
+  // Spread evenly, so that the last row is not one lone letter.
+  const columns = Math.ceil(cells.length / Math.ceil(cells.length / fitting)) || 1;
   const rowHeight = Math.max(top - bottom + gap, 2.1 * setting.letterHeight);
 
   const runs = chunk(cells, columns)

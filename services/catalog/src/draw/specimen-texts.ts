@@ -28,7 +28,7 @@ export function gridCharacters(face: Face, script: string): string[] {
 
 /** A few of the characters that a face does draw, to stand for words that it cannot write. */
 export function standInText(face: Face, script: string): string {
-  return spread(typicalLetters(face, script), 6).join(face.writes(' ') ? ' ' : '');
+  return spread(typicalLetters(face, script), 6).join(' ');
 }
 
 export function pangramsOf(

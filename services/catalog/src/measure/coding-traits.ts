@@ -1,15 +1,13 @@
 import { range } from 'es-toolkit';
 import type { Face } from './face';
 import { inkAlong, letterforms } from './letterforms';
-import { centerOf, type Outline } from './outline';
+import { centerOf, type Outline, type Point } from './outline';
 
 const OPERATORS = ['=>', '->', '!=', '==', '<=', '>='];
 
-/** Rows to a cap height in the small bitmaps that compare two glyphs. */
-const RESOLUTION = 32;
-
-/** The share of their ink that two glyphs must not have in common. */
-const TELLING_DIFFERENCE = 0.2;
+/** In cap heights: the grid on which ink is sampled, and the size of a flag, serif or tail that tells. */
+const SAMPLE_STEP = 0.03;
+const TELLING_FEATURE = 0.11;
 
 export function isFixedPitch(face: Face): boolean {
   const characters = 'ilmwIMW01.';
@@ -18,26 +16,36 @@ export function isFixedPitch(face: Face): boolean {
   return Math.max(...advances) - Math.min(...advances) < 0.005;
 }
 
-function bitmapOf(outline: Outline, capHeight: number): boolean[] {
+/** In cap heights from the middle of the glyph's baseline. */
+function inkSamples(outline: Outline, capHeight: number): Point[] {
   const [centerX] = centerOf(outline.bounds);
-  const at = (step: number): number => ((step + 0.5) * capHeight) / RESOLUTION;
-  return range(RESOLUTION * 1.25).flatMap((row) => {
-    const spans = inkAlong(outline, [centerX, at(row)]);
-    return range(-RESOLUTION * 0.75, RESOLUTION * 0.75).map((column) =>
-      spans.some(([start, end]) => start <= at(column) && at(column) < end),
-    );
-  });
+  const step = SAMPLE_STEP * capHeight;
+  const stepsBetween = (start: number, end: number): number[] =>
+    range(Math.round(start / step), Math.round(end / step) + 1);
+  return stepsBetween(outline.bounds.bottom, outline.bounds.top).flatMap((row) =>
+    inkAlong(outline, [centerX, (row + 0.5) * step])
+      .flatMap(([start, end]) => stepsBetween(start, end))
+      .map((column): Point => [column * SAMPLE_STEP, row * SAMPLE_STEP]),
+  );
 }
 
-function differenceOf(a: boolean[], b: boolean[]): number {
-  const either = a.filter((ink, index) => ink || b[index]).length;
-  return a.filter((ink, index) => ink !== b[index]).length / either;
+function hasInkFarFrom(ink: Point[], other: Point[]): boolean {
+  return ink.some((a) => other.every((b) => (a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 > TELLING_FEATURE ** 2));
+}
+
+/** A dot or a slash is one more stroke across the middle. */
+function hasMarkedZero(face: Face): boolean {
+  const [zero = 0, o = 0] = letterforms(face, '0O').map(
+    (form) => inkAlong(form, centerOf(form.bounds)).length,
+  );
+  return o > 0 && zero > o;
 }
 
 export function hasDistinctConfusables(face: Face, capHeight: number): boolean {
-  return ['0O', '1l', '1I', 'lI'].every((pair) => {
-    const [a, b] = letterforms(face, pair).map((outline) => bitmapOf(outline, capHeight));
-    return a && b && differenceOf(a, b) >= TELLING_DIFFERENCE;
+  if (!hasMarkedZero(face)) return false;
+  return ['lI', '1l', '1I'].every((pair) => {
+    const [a, b] = letterforms(face, pair).map((outline) => inkSamples(outline, capHeight));
+    return a && b && (hasInkFarFrom(a, b) || hasInkFarFrom(b, a));
   });
 }
 

@@ -17,6 +17,10 @@ export interface ShapedText {
 
 const NOTDEF = 0;
 
+/** In ems. A few fonts have no space, or one whose width has overflowed. */
+const USUAL_SPACE = 0.28;
+const WIDEST_SPACE = 4;
+
 /** Characters that are rightly blank. The last is the empty Braille cell. */
 const INVISIBLE = /[\p{Separator}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
@@ -53,6 +57,13 @@ export class Face {
     return { ascent: ascender / this.unitsPerEm, descent: Math.abs(descender) / this.unitsPerEm };
   }
 
+  /** What the font says of itself, which is often wrong. */
+  declaredHeights(): { xHeight: number; capHeight: number } {
+    const ems = (tag: hb.MetricsTag): number =>
+      this.font.getMetricPositionWithFallback(tag) / this.unitsPerEm;
+    return { xHeight: ems(hb.MetricsTag.X_HEIGHT), capHeight: ems(hb.MetricsTag.CAP_HEIGHT) };
+  }
+
   /** All that the face draws, in order. */
   readonly codePoints = once((): number[] =>
     [...this.font.face.collectUnicodes()].filter((codePoint) => this.draws(codePoint)),
@@ -74,8 +85,9 @@ export class Face {
   }
 
   writes(text: string): boolean {
-    const needed = text.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
-    return codePointsOf(needed).every((codePoint) => this.draws(codePoint));
+    return [...text].every(
+      (character) => this.draws(character.codePointAt(0) ?? 0) || INVISIBLE.test(character),
+    );
   }
 
   /** Shapes text of one script and direction. The glyphs come from left to right. */
@@ -91,10 +103,13 @@ export class Face {
 
     const infos = buffer.getGlyphInfos();
     let pen = 0;
-    const glyphs = buffer.getGlyphPositions().map(({ xAdvance, xOffset, yOffset }, index) => {
+    const glyphs = buffer.getGlyphPositions().flatMap(({ xAdvance, xOffset, yOffset }, index) => {
+      const { codepoint: id = NOTDEF, cluster = 0 } = infos[index] ?? {};
       const x = (pen + xOffset) / this.unitsPerEm;
-      pen += xAdvance;
-      return { id: infos[index]?.codepoint ?? NOTDEF, x, y: yOffset / this.unitsPerEm };
+      const isBadSpace =
+        (id === NOTDEF || xAdvance > WIDEST_SPACE * this.unitsPerEm) && INVISIBLE.test(text.charAt(cluster));
+      pen += isBadSpace ? USUAL_SPACE * this.unitsPerEm : xAdvance;
+      return isBadSpace ? [] : { id, x, y: yOffset / this.unitsPerEm };
     });
     return { glyphs, advance: pen / this.unitsPerEm };
   }
@@ -150,8 +165,4 @@ export class Face {
     const bounds = this.isColor ? this.extents(id) : undefined;
     return bounds && { contours: [], edges: [], bounds };
   }
-}
-
-export function codePointsOf(text: string): number[] {
-  return Array.from(text, (character) => character.codePointAt(0) ?? 0);
 }

@@ -1,7 +1,7 @@
 import { alphabetOf } from './alphabets';
 import type { Face } from './face';
 import { letterforms } from './letterforms';
-import { median, quantile, spread } from './sampling';
+import { median, spread } from './sampling';
 
 /** In ems. A script without cases has one height for all three. */
 export interface Heights {
@@ -10,7 +10,13 @@ export interface Heights {
   letterHeight: number;
 }
 
-const CASED: Record<string, { small: string; capital: string }> = {
+interface CasedLetters {
+  small: string;
+  capital: string;
+}
+
+/** Letters with no ascender or descender. */
+const CASED: Record<string, CasedLetters> = {
   Latn: { small: 'acemnorsuvwxz', capital: 'BDEFHILMNPRTZ' },
   Cyrl: { small: 'агежимнпстх', capital: 'БВГЕИМНПРТХ' },
   Grek: { small: 'αεικνοπστυω', capital: 'ΒΓΕΖΗΙΜΝΠΡΤ' },
@@ -26,11 +32,21 @@ const TYPICAL_LETTERS: Record<string, string> = {
   Arab: 'اطكل',
 };
 
-/** A text face's x-height over its cap height. */
+/** A text face's x-height and small letter's advance, in cap heights. */
 const USUAL_X_HEIGHT = 0.72;
+const USUAL_ADVANCE = 0.77;
 
 /** Most letters of a name are small, so they count for more than the capitals. */
 const SMALL_LETTER_SHARE = 0.55;
+
+/** At one height, a condensed face looks smaller than a wide one. */
+const WIDTH_SHARE = 0.3;
+
+/** In letter heights. A card has room for this much and an ascender. */
+const TALLEST_CAPITAL = 1.45;
+
+/** In ems. Anything lower is a sign that sits in a letter's place. */
+const LOWEST_LETTER = 0.1;
 
 /** How tall a script's letters stand beside Latin capitals of the same apparent size, as in Noto Sans. */
 const USUAL_HEIGHT: Record<string, number> = {
@@ -38,14 +54,16 @@ const USUAL_HEIGHT: Record<string, number> = {
   Kore: 1.2,
   Hans: 1.22,
   Hant: 1.22,
-  Arab: 1.05,
+  Arab: 1.15,
   Hebr: 0.85,
   Thai: 0.82,
   Laoo: 0.85,
-  Khmr: 0.85,
+  Khmr: 0.95,
   Mymr: 0.8,
   Zsym: 1.2,
 };
+
+const blend = (a: number, b: number, shareOfB: number): number => a ** (1 - shareOfB) * b ** shareOfB;
 
 /** Letters that stand for a script; failing that, any that the face draws. */
 export function typicalLetters(face: Face, script: string): string[] {
@@ -65,17 +83,30 @@ export function symbolsOf(face: Face): string[] {
   return pictographs.length > all.length / 2 ? pictographs : all;
 }
 
-export function heightsOf(face: Face, script: string): Heights {
-  const topOf = (letters = ''): number =>
-    median(letterforms(face, letters).map(({ bounds }) => bounds.top)) ?? 0;
-  const [small, capital] = [topOf(CASED[script]?.small), topOf(CASED[script]?.capital)];
-  if (small > 0 && capital > 0) {
-    const letterHeight = (small / USUAL_X_HEIGHT) ** SMALL_LETTER_SHARE * capital ** (1 - SMALL_LETTER_SHARE);
-    return { xHeight: small, capHeight: capital, letterHeight };
-  }
-  const heights = letterforms(face, typicalLetters(face, script)).map(
-    ({ bounds }) => bounds.top - bounds.bottom,
-  );
-  const height = quantile(heights, 0.5) ?? 1;
+function casedHeights(face: Face, letters: CasedLetters): Heights | undefined {
+  const topOf = (text: string): number =>
+    median(letterforms(face, text).map(({ bounds }) => bounds.top)) ?? 0;
+  // Where even the space has ink, each glyph carries a piece of ruled paper, which hides the letter's height.
+  const isRuled = letterforms(face, ' ').length > 0;
+  const { xHeight, capHeight } = isRuled
+    ? face.declaredHeights()
+    : { xHeight: topOf(letters.small), capHeight: topOf(letters.capital) };
+  if (Math.min(xHeight, capHeight) < LOWEST_LETTER) return undefined;
+
+  const height = blend(capHeight, xHeight / USUAL_X_HEIGHT, SMALL_LETTER_SHARE);
+  const advance = face.shape(letters.small).advance / letters.small.length;
+  const apparent = blend(height, advance / USUAL_ADVANCE, WIDTH_SHARE);
+  return { xHeight, capHeight, letterHeight: Math.max(apparent, capHeight / TALLEST_CAPITAL) };
+}
+
+function uncasedHeights(face: Face, script: string): Heights {
+  const forms = letterforms(face, typicalLetters(face, script));
+  const height = median(forms.map(({ bounds }) => bounds.top - bounds.bottom)) ?? 1;
   return { xHeight: height, capHeight: height, letterHeight: height / (USUAL_HEIGHT[script] ?? 1) };
+}
+
+/** In a text face, the letter height is about the cap height. */
+export function heightsOf(face: Face, script: string): Heights {
+  const letters = CASED[script];
+  return (letters && casedHeights(face, letters)) ?? uncasedHeights(face, script);
 }

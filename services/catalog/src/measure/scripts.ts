@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit';
 import { alphabetOf, ALPHABETIC_SCRIPTS, COMPOSITE_SCRIPTS } from './alphabets';
 import { drawnAmong, type Coverage } from './coverage';
 
-/** The script of a family that has no alphabet, such as emoji or a barcode of digits. */
+/** The script of emoji, musical notes and dingbats, and of a family that has no alphabet. */
 export const SYMBOLS = 'Zsym';
 
 /** Unicode keeps adding signs to the ancient scripts, so this many count however many there are. */
@@ -26,6 +26,11 @@ function likelyPrimary(scripts: readonly string[], coverage: Coverage, kanaOnly:
   return maxBy(others, (script) => drawnAmong(coverage, alphabetOf(script)).length) ?? scripts[0] ?? SYMBOLS;
 }
 
+function isMostlySymbols(coverage: Coverage): boolean {
+  const symbols = [...coverage].filter((codePoint) => /\p{So}/u.test(String.fromCodePoint(codePoint)));
+  return symbols.length > coverage.size / 2;
+}
+
 /** The scripts that a family has at least half the alphabet of, the one that it was made for first. */
 export function scriptsOf(
   coverage: Coverage,
@@ -42,5 +47,5 @@ export function scriptsOf(
   const scripts = [...alphabetic, ...composite];
   const hinted = COMPOSITE_OF[hint] ?? hint;
   const primary = scripts.includes(hinted) ? hinted : likelyPrimary(scripts, coverage, kanaOnly);
-  return [...new Set([primary, ...scripts])];
+  return [...new Set([primary, ...scripts, ...(isMostlySymbols(coverage) ? [SYMBOLS] : [])])];
 }
