@@ -10,7 +10,7 @@ export interface Member extends Candidate {
 
 /** The section that picks a family, else the first whose rule admits it. */
 function sectionOf(family: Candidate, { sections, exclude }: CheckedDefinition): Section | undefined {
-  const open = sections.filter(({ requires }) => requires?.(family) ?? true);
+  const open = sections.filter(({ requires }) => !requires || requires(family));
   const picking = open.find(({ picks }) => picks.includes(family.name));
   if (picking) return picking;
   // Barcodes and redaction bars measure like very bold or very narrow letters.
