@@ -59,6 +59,11 @@ export function onDevice(record: Installation | undefined): Placement | undefine
   return record.previous ?? { route: record.route, release: record.release };
 }
 
+/** The versions that may have fonts on the device, the earlier one first. */
+export function placementsOf(record: Installation): Placement[] {
+  return record.previous ? [record.previous, record] : [record];
+}
+
 export function isBeforeRegistration({ state }: Installation): boolean {
   return state === 'queued' || state === 'downloading' || state === 'downloaded';
 }

@@ -1,35 +1,28 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { installFailed, installSucceeded, type FamilyEvent } from '../events';
-import type { ErrorCode, Installation, Placement } from '../installation';
-import { steps, type InstallerState } from '../reducer';
+import type { Installation, Placement } from '../installation';
+import type { InstallerState } from '../reducer';
 import type { Release } from '../release';
 import type { Route } from '../route';
+import type { KeyValueStorage } from '../stored-entry';
+
+export interface InstallerOptions {
+  /** The first that offers a family installs it. */
+  routes: readonly Route[];
+  storage: KeyValueStorage;
+  freeBytes: () => Promise<number>;
+  now: () => Date;
+  /** The present catalog, empty until it has loaded. Read only when a registered font has no record. */
+  catalogReleases: () => Release[];
+}
 
 /** What each of the engine's jobs works with. */
-export interface Context {
+export interface Context extends Omit<InstallerOptions, 'storage'> {
   state(): InstallerState;
+  /** In the order of the queue. */
+  records(): Installation[];
+  record(familyId: string): Installation | undefined;
   dispatch(action: UnknownAction): void;
   routeOf(placement: Placement): Route;
-  /** Resolves when the records are stored as they are now; false when this family's could not be. */
+  /** Resolves when the records are stored as they are now; with false when this family's could not be. */
   saved(familyId: string): Promise<boolean>;
-  freeBytes(): Promise<number>;
-  now(): Date;
-  catalogReleases(): Release[];
-}
-
-export function about({ route, release: { familyId, name } }: Placement): FamilyEvent {
-  return { familyId, name, route };
-}
-
-export function reportFonts(context: Context, { route, release }: Placement, names: string[]): void {
-  context.dispatch(steps.fontsSighted({ route, release, names, at: context.now().toISOString() }));
-}
-
-export function reportSuccess(context: Context, record: Installation, names: string[]): void {
-  reportFonts(context, record, names);
-  context.dispatch(installSucceeded(about(record)));
-}
-
-export function reportFailure(context: Context, placement: Placement, errorCode: ErrorCode): void {
-  context.dispatch(installFailed({ ...about(placement), errorCode }));
 }

@@ -1,26 +1,15 @@
-import { isAction, type Middleware, type MiddlewareAPI, type Action, type Dispatch } from '@reduxjs/toolkit';
+import { isAction, type Action, type Dispatch, type Middleware, type MiddlewareAPI } from '@reduxjs/toolkit';
 import * as events from '../events';
-import type { Installation, Placement } from '../installation';
+import { placementsOf, type Installation, type Placement } from '../installation';
 import { offerFor } from '../offer';
-import { recordOf, steps, type InstallerState } from '../reducer';
+import { steps } from '../reducer';
 import type { Release } from '../release';
 import type { Route } from '../route';
-import type { WithInstaller } from '../selectors';
-import type { KeyValueStorage } from '../stored-entry';
-import { reportFailure, type Context } from './context';
+import { selectInstallation, selectInstallations, type WithInstaller } from '../selectors';
+import type { Context, InstallerOptions } from './context';
 import { createRecordStorage } from './record-storage';
+import { reportFailure } from './reports';
 import { createScheduler } from './scheduler';
-import { neededFiles } from './staged-files';
-
-export interface InstallerOptions {
-  /** The first that offers a family installs it. */
-  routes: readonly Route[];
-  storage: KeyValueStorage;
-  freeBytes: () => Promise<number>;
-  now: () => Date;
-  /** The present catalog; empty until it has loaded. */
-  catalogReleases: () => Release[];
-}
 
 export interface Installer {
   middleware: Middleware<object, WithInstaller>;
@@ -28,71 +17,74 @@ export interface Installer {
   whenIdle(): Promise<void>;
 }
 
+/** Returns the listener for the installer's events, which hears of each after the reducer has. */
 function createEngine(
-  { routes, storage, freeBytes, now, catalogReleases }: InstallerOptions,
+  { storage, ...options }: InstallerOptions,
   store: MiddlewareAPI<Dispatch, WithInstaller>,
   track: (work: Promise<unknown>) => void,
 ): (action: Action) => void {
-  const state = (): InstallerState => store.getState().installer;
-  const findRoute = ({ route }: Placement): Route | undefined => routes.find(({ id }) => id === route);
-  const records = createRecordStorage(storage, () => Object.values(state().records));
+  const findRoute = ({ route }: Placement): Route | undefined =>
+    options.routes.find(({ id }) => id === route);
   const context: Context = {
-    state,
-    freeBytes,
-    now,
-    catalogReleases,
+    ...options,
     dispatch: store.dispatch,
+    state: () => store.getState().installer,
+    records: () => [...selectInstallations(store.getState())].reverse(),
+    record: (familyId) => selectInstallation(store.getState(), familyId),
     routeOf(placement) {
       const route = findRoute(placement);
       if (!route) throw new Error(`This build has no ${placement.route} route.`);
       return route;
     },
-    saved: (familyId) => records.save().then(() => records.stored(familyId) === recordOf(state(), familyId)),
+    async saved(familyId) {
+      await recordStorage.save();
+      return recordStorage.stored(familyId) === context.record(familyId);
+    },
   };
-  const scheduler = createScheduler(context, routes, (job) => track(job.finally(scheduler.startJobs)));
+  const recordStorage = createRecordStorage(storage, context.records);
+  const scheduler = createScheduler(context, track);
   /** Taps from before the records were read, which only then can be told from Updates. */
   const earlyRequests = new Map<string, Release>();
-  let launch: Promise<void> | undefined;
-  let swept = false;
+  let launching: Promise<void> | undefined;
 
-  async function loadAndSweep(): Promise<void> {
-    const hasRoutes = (record: Installation): boolean => [record, record.previous ?? record].every(findRoute);
-    store.dispatch(steps.recordsLoaded(await records.load(hasRoutes).catch(() => [])));
-    const kept = neededFiles(context).map(({ release }) => release);
+  async function launch(): Promise<void> {
+    const hasRoutes = (record: Installation): boolean => placementsOf(record).every(findRoute);
+    // Should storage be unreadable, reconciling brings back whatever is installed.
+    store.dispatch(steps.recordsLoaded(await recordStorage.load(hasRoutes).catch(() => [])));
     earlyRequests.forEach(requestInstall);
-    await Promise.allSettled(routes.map(({ source }) => source.discardAllBut?.(kept)));
-    swept = true;
-    scheduler.startJobs();
+    await scheduler.launch();
   }
 
   function requestInstall(latest: Release): void {
-    const offer = offerFor(recordOf(state(), latest.familyId), latest, routes);
+    const offer = offerFor(context.record(latest.familyId), latest, options.routes);
     if (!offer) return;
     store.dispatch(steps.installQueued(offer));
     if (!context.routeOf(offer).offer(latest)) reportFailure(context, offer, 'refused');
   }
 
   return (action) => {
-    if (events.installerStarted.match(action)) track((launch ??= loadAndSweep()));
-    if (events.catalogChanged.match(action)) scheduler.reconcileSoon();
-    if (events.connectionChanged.match(action) && !action.payload) scheduler.stopAllDownloads();
-    if (events.foregroundChanged.match(action) && action.payload) {
+    const { loaded } = context.state();
+    if (events.installerStarted.match(action)) {
+      track((launching ??= launch()));
+    } else if (events.catalogChanged.match(action)) {
+      scheduler.reconcileSoon();
+    } else if (events.connectionChanged.match(action) && !action.payload) {
+      scheduler.stopAllDownloads();
+    } else if (events.foregroundChanged.match(action) && action.payload) {
       scheduler.reconcileSoon();
       scheduler.distrustFiles();
-    }
-    if (events.installRequested.match(action)) {
-      if (state().loaded) requestInstall(action.payload);
+    } else if (events.installRequested.match(action)) {
+      if (loaded) requestInstall(action.payload);
       else earlyRequests.set(action.payload.familyId, action.payload);
-    }
-    if (events.cancelRequested.match(action) || events.removeRequested.match(action)) {
+    } else if (events.cancelRequested.match(action) || events.removeRequested.match(action)) {
       earlyRequests.delete(action.payload);
       scheduler.stopDownload(action.payload);
     }
 
-    if (!state().loaded || steps.downloadProgressed.match(action)) return;
-    track(records.save());
-    // Not at once: a job reports in several events, and the next must start from the last of them.
-    if (swept) track(Promise.resolve().then(scheduler.startJobs));
+    if (!loaded || steps.downloadProgressed.match(action)) return;
+    track(recordStorage.save());
+    // Not at once: a job may report in several events, and the next must start from the last of them.
+    track(Promise.resolve().then(scheduler.startJobs));
   };
 }
 

@@ -1,7 +1,8 @@
 import type { Installation } from '../installation';
 import { steps } from '../reducer';
 import type { Acquired, Route } from '../route';
-import { reportFailure, type Context } from './context';
+import type { Context } from './context';
+import { reportFailure, reportUnacquired } from './reports';
 import { acquire } from './route-calls';
 import { fallbackOf } from './staged-files';
 
@@ -10,9 +11,9 @@ const RETRY_DELAYS_MS = [1000, 2000, 4000];
 const PROGRESS_INTERVAL_MS = 100;
 
 function spaceStillNeeded(context: Context, record: Installation): number {
-  const underWay = Object.values(context.state().records).filter(({ state }) =>
-    ['downloading', 'downloaded', 'registering'].includes(state),
-  );
+  const underWay = context
+    .records()
+    .filter(({ state }) => ['downloading', 'downloaded', 'registering'].includes(state));
   return [record, ...underWay].reduce(
     (sum, { bytes, progress }) => sum + bytes * (SPACE_FACTOR - progress),
     0,
@@ -76,10 +77,6 @@ async function acquireWithRetries(
   } finally {
     clearInterval(ticker);
   }
-}
-
-export function reportUnacquired(context: Context, record: Installation, { kind }: Acquired): void {
-  reportFailure(context, record, kind === 'corrupt' || kind === 'storage' ? kind : 'network');
 }
 
 /** Takes a queued or paused family as far as `downloaded`, and resolves with its verified paths. */

@@ -1,15 +1,16 @@
 import { removalSucceeded } from '../events';
 import { mayArriveFromSettings, type Installation } from '../installation';
-import { recordOf, steps } from '../reducer';
+import { steps } from '../reducer';
 import { postscriptNamesOf, type Release } from '../release';
 import type { Route } from '../route';
-import { about, reportFailure, reportFonts, reportSuccess, type Context } from './context';
+import type { Context } from './context';
+import { about, reportFailure, reportFonts, reportSuccess } from './reports';
 import { namesIn, readList } from './route-calls';
 import { hasArrived, nameOwners, takeStock, versionsOn } from './stock';
 
 // The user can act during every await, so each step reads the records afresh.
 function recordsOn(context: Context, route: Route): Installation[] {
-  return Object.values(context.state().records).filter((record) => versionsOn(route, record).length > 0);
+  return context.records().filter((record) => versionsOn(route, record).length > 0);
 }
 
 async function noticeArrivals(context: Context, route: Route, list: Set<string>): Promise<void> {
@@ -17,8 +18,7 @@ async function noticeArrivals(context: Context, route: Route, list: Set<string>)
     if (record.route !== route.id || !mayArriveFromSettings(record)) continue;
     const names = namesIn(list, record.release);
     const arrived = await hasArrived(route, record, names);
-    if (arrived && recordOf(context.state(), record.familyId) === record)
-      reportSuccess(context, record, names);
+    if (arrived && context.record(record.familyId) === record) reportSuccess(context, record, names);
   }
 }
 
@@ -33,7 +33,7 @@ function adoptUnrecorded(context: Context, route: Route, list: Set<string>): voi
   for (const latest of context.catalogReleases()) {
     const release = route.offer(latest) ?? latest;
     const names = namesIn(unclaimed, release);
-    if (names.length === 0 || recordOf(context.state(), release.familyId)) continue;
+    if (names.length === 0 || context.record(release.familyId)) continue;
     reportFonts(context, { route: route.id, release }, names);
     claim(release);
   }

@@ -1,6 +1,7 @@
 import { handedToSettings, removalRefused, removalSucceeded } from '../events';
 import type { Installation } from '../installation';
-import { about, reportFonts, type Context } from './context';
+import type { Context } from './context';
+import { about, reportFonts } from './reports';
 import { listedNames, unregister } from './route-calls';
 
 export async function remove(context: Context, record: Installation): Promise<void> {

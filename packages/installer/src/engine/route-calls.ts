@@ -1,34 +1,42 @@
 import { postscriptNamesOf, type Release } from '../release';
 import type { Acquired, RegistrarOutcome, Route } from '../route';
 
-// The engine's calls to a route, each with an answer in place of an error.
+const REFUSED: RegistrarOutcome = { kind: 'refused' };
 
-const refused = (): RegistrarOutcome => ({ kind: 'refused' });
+/** A job must reach an outcome whatever a route throws. */
+async function orElse<T>(answerToError: T, call: () => T | Promise<T>): Promise<T> {
+  try {
+    return await call();
+  } catch {
+    return answerToError;
+  }
+}
 
 export function acquire(
-  route: Route,
+  { source }: Route,
   release: Release,
   signal: AbortSignal = new AbortController().signal,
   onProgress: (bytes: number) => void = () => undefined,
 ): Promise<Acquired> {
-  return route.source.acquire(release, signal, onProgress).catch(() => ({ kind: 'unreachable' }));
+  return orElse<Acquired>({ kind: 'unreachable' }, () => source.acquire(release, signal, onProgress));
 }
 
 export function registerFonts(
-  route: Route,
+  { registrar }: Route,
   paths: string[],
   release: Release,
   replaced?: Release,
 ): Promise<RegistrarOutcome> {
-  return route.registrar.registerFonts(paths, release, replaced).catch(refused);
+  return orElse(REFUSED, () => registrar.registerFonts(paths, release, replaced));
+}
+
+export function hasVersion({ registrar }: Route, release: Release): Promise<boolean> {
+  return orElse(false, () => registrar.hasVersion?.(release) ?? false);
 }
 
 /** Undefined when the list cannot be read. */
-export function readList(route: Route): Promise<Set<string> | undefined> {
-  return route.registrar.listRegistered().then(
-    (names) => new Set(names),
-    () => undefined,
-  );
+export function readList({ registrar }: Route): Promise<Set<string> | undefined> {
+  return orElse(undefined, async () => new Set(await registrar.listRegistered()));
 }
 
 export function namesIn(list: Set<string>, release: Release): string[] {
@@ -48,7 +56,7 @@ export async function unregister(
 ): Promise<RegistrarOutcome> {
   const names = (await listedNames(route, release)) ?? presumed;
   if (names.length === 0) return { kind: 'ok' };
-  const outcome = await route.registrar.unregister(names).catch(refused);
-  if (outcome.kind !== 'ok') return outcome;
-  return (await listedNames(route, release))?.length ? refused() : outcome;
+  const outcome = await orElse(REFUSED, () => route.registrar.unregister(names));
+  const someRemain = outcome.kind === 'ok' && (await listedNames(route, release))?.length;
+  return someRemain ? REFUSED : outcome;
 }

@@ -1,17 +1,20 @@
-import type { Installation, Placement } from '../installation';
-import type { Route } from '../route';
+import type { Installation } from '../installation';
 import type { Context } from './context';
 import { download } from './download-job';
 import { reconcile } from './reconcile-job';
 import { register } from './register-job';
 import { remove } from './remove-job';
-import { neededFiles, placementKey } from './staged-files';
+import { createStagedFiles } from './staged-files';
 
 const MAX_DOWNLOADS = 3;
-/** Settings gives no word, and a profile's fonts can take a while to show. */
+/** Settings sends no word, and a profile's fonts can take a while to show. */
 const SETTINGS_POLL_MS = 2000;
 
+type Job = () => Promise<unknown>;
+
 export interface Scheduler {
+  /** Called once the records are loaded. No job starts before it has resolved. */
+  launch(): Promise<void>;
   /** Starts all that the records call for and that may start now. */
   startJobs(): void;
   reconcileSoon(): void;
@@ -21,42 +24,40 @@ export interface Scheduler {
   distrustFiles(): void;
 }
 
-/** `run` is handed each job, and calls `startJobs` again when it ends. */
-export function createScheduler(
-  context: Context,
-  routes: readonly Route[],
-  run: (job: Promise<unknown>) => void,
-): Scheduler {
+export function createScheduler(context: Context, track: (work: Promise<unknown>) => void): Scheduler {
+  const stagedFiles = createStagedFiles(context);
   /** One job at a time works on a family's files. */
   const busyFamilies = new Set<string>();
   const downloads = new Map<string, AbortController>();
   const verifiedPaths = new Map<string, string[] | undefined>();
-  const staged = new Map<string, Placement>();
-  const unreconciled = new Set(routes);
+  const unreconciled = new Set(context.routes);
+  let launched = false;
   let callingSystem = false;
   let poll: ReturnType<typeof setTimeout> | undefined;
 
-  function occupy(familyId: string, job: () => Promise<unknown>): Promise<unknown> {
-    busyFamilies.add(familyId);
-    return job().finally(() => busyFamilies.delete(familyId));
+  const run = (job: Job): void => track(job().finally(startJobs));
+
+  function occupying(familyId: string, job: Job): Job {
+    return () => {
+      busyFamilies.add(familyId);
+      return job().finally(() => busyFamilies.delete(familyId));
+    };
   }
 
   function discardStrayFiles(): void {
-    const needed = new Map(neededFiles(context).map((placement) => [placementKey(placement), placement]));
-    for (const [key, placement] of needed) staged.set(key, placement);
-    for (const [key, placement] of staged) {
-      const { release } = placement;
-      if (needed.has(key) || busyFamilies.has(release.familyId)) continue;
-      staged.delete(key);
-      // What cannot be deleted now is swept at the next launch.
-      run(
-        occupy(release.familyId, () =>
-          context
-            .routeOf(placement)
-            .source.discard(release)
-            .catch(() => undefined),
-        ),
-      );
+    for (const stray of stagedFiles.strays()) {
+      const { familyId } = stray.release;
+      if (!busyFamilies.has(familyId)) run(occupying(familyId, () => stagedFiles.discard(stray)));
+    }
+  }
+
+  async function downloadStoppably(record: Installation): Promise<void> {
+    const controller = new AbortController();
+    downloads.set(record.familyId, controller);
+    try {
+      verifiedPaths.set(record.familyId, await download(context, record, controller.signal));
+    } finally {
+      downloads.delete(record.familyId);
     }
   }
 
@@ -64,36 +65,30 @@ export function createScheduler(
     const begun = records.filter(({ state }) => state === 'downloading');
     const queued = records.filter(({ state }) => state === 'queued');
     for (const record of [...begun, ...queued].slice(0, MAX_DOWNLOADS)) {
-      const { familyId } = record;
-      if (busyFamilies.has(familyId) || downloads.size >= MAX_DOWNLOADS) continue;
-      const controller = new AbortController();
-      downloads.set(familyId, controller);
-      const job = async (): Promise<unknown> =>
-        verifiedPaths.set(familyId, await download(context, record, controller.signal));
-      run(occupy(familyId, () => job().finally(() => downloads.delete(familyId))));
+      // A cancelled download keeps its place until it has really stopped.
+      if (busyFamilies.has(record.familyId) || downloads.size >= MAX_DOWNLOADS) continue;
+      run(occupying(record.familyId, () => downloadStoppably(record)));
     }
   }
 
-  function nextSystemJob(records: Installation[]): (() => Promise<unknown>) | undefined {
-    const stale = routes.find((route) => unreconciled.delete(route));
-    if (stale) return () => reconcile(context, stale);
+  function takeSystemJob(records: Installation[]): Job | undefined {
+    const route = context.routes.find((candidate) => unreconciled.delete(candidate));
+    if (route) return () => reconcile(context, route);
     const removal = records.find(({ state }) => state === 'removing');
     if (removal) return () => remove(context, removal);
     // The system holds one pending profile, and a second would push it out.
     const heldRoute = records.find(({ waiting }) => waiting?.to === 'install')?.route;
-    const free = records.filter(({ familyId, route }) => !busyFamilies.has(familyId) && route !== heldRoute);
+    const free = records.filter((record) => !busyFamilies.has(record.familyId) && record.route !== heldRoute);
     const next =
       free.find(({ state }) => state === 'registering') ?? free.find(({ state }) => state === 'downloaded');
-    return (
-      next && (() => occupy(next.familyId, () => register(context, next, verifiedPaths.get(next.familyId))))
-    );
+    return next && occupying(next.familyId, () => register(context, next, verifiedPaths.get(next.familyId)));
   }
 
   function callSystem(records: Installation[]): void {
-    const job = nextSystemJob(records);
-    if (!job) return;
+    const job = takeSystemJob(records);
+    if (!job) return pollSettings(records);
     callingSystem = true;
-    run(job().finally(() => (callingSystem = false)));
+    run(() => job().finally(() => (callingSystem = false)));
   }
 
   function pollSettings(records: Installation[]): void {
@@ -107,17 +102,22 @@ export function createScheduler(
   }
 
   function startJobs(): void {
+    if (!launched) return;
     const { online, foreground } = context.state();
-    const records = Object.values(context.state().records).sort((a, b) => a.turn - b.turn);
+    const records = context.records();
     discardStrayFiles();
     if (online) startDownloads(records);
     if (foreground && !callingSystem) callSystem(records);
-    if (foreground && !callingSystem) pollSettings(records);
   }
 
   return {
+    async launch() {
+      await stagedFiles.sweep();
+      launched = true;
+      startJobs();
+    },
     startJobs,
-    reconcileSoon: () => routes.forEach((route) => unreconciled.add(route)),
+    reconcileSoon: () => context.routes.forEach((route) => unreconciled.add(route)),
     stopDownload: (familyId) => downloads.get(familyId)?.abort(),
     stopAllDownloads: () => downloads.forEach((controller) => controller.abort()),
     distrustFiles: () => verifiedPaths.clear(),

@@ -9,6 +9,15 @@ import type { Release } from '../release';
 import type { Route } from '../route';
 import type { Context } from './context';
 
+/** Keeps the sources holding only the files that some record needs. */
+export interface StagedFiles {
+  /** Deletes what an earlier process left behind. */
+  sweep(): Promise<unknown>;
+  /** The releases that were needed at an earlier call, and no longer are. */
+  strays(): Placement[];
+  discard(stray: Placement): Promise<unknown>;
+}
+
 /** The version that a failed Update puts back. */
 export function fallbackOf(route: Route, { previous, version }: Installation): Release | undefined {
   const isUpdate = previous?.route === route.id && previous.release.version !== version;
@@ -25,15 +34,34 @@ function needsOwnFiles(record: Installation): boolean {
   );
 }
 
-/** The releases whose files the records still need. Every other staged file is stray. */
-export function neededFiles(context: Context): Placement[] {
-  return Object.values(context.state().records).flatMap((record) => {
-    const installed = onDevice(record);
-    const kept = installed && context.routeOf(installed).updates === 'withFallback' ? [installed] : [];
-    return needsOwnFiles(record) ? [...kept, record] : kept;
-  });
-}
+const keyOf = ({ route, release }: Placement): string => `${route}/${release.familyId}/${release.version}`;
 
-export function placementKey({ route, release }: Placement): string {
-  return `${route}/${release.familyId}/${release.version}`;
+export function createStagedFiles(context: Context): StagedFiles {
+  const staged = new Map<string, Placement>();
+
+  function noteNeeded(): Placement[] {
+    const needed = context.records().flatMap((record) => {
+      const installed = onDevice(record);
+      const kept = installed && context.routeOf(installed).updates === 'withFallback' ? [installed] : [];
+      return needsOwnFiles(record) ? [...kept, record] : kept;
+    });
+    for (const placement of needed) staged.set(keyOf(placement), placement);
+    return needed;
+  }
+
+  // What cannot be deleted now is swept at the next launch, so no failure is reported.
+  return {
+    sweep() {
+      const kept = noteNeeded().map(({ release }) => release);
+      return Promise.allSettled(context.routes.map(async ({ source }) => source.discardAllBut?.(kept)));
+    },
+    strays() {
+      const needed = new Set(noteNeeded().map(keyOf));
+      return [...staged.values()].filter((placement) => !needed.has(keyOf(placement)));
+    },
+    async discard(stray) {
+      staged.delete(keyOf(stray));
+      return Promise.allSettled([context.routeOf(stray).source.discard(stray.release)]);
+    },
+  };
 }

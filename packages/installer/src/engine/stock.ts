@@ -1,21 +1,24 @@
-import { onDevice, type Installation, type Placement } from '../installation';
+import { onDevice, placementsOf, type Installation } from '../installation';
 import { isWhole, type Release } from '../release';
 import type { Route } from '../route';
-import { reportFonts, type Context } from './context';
-import { namesIn } from './route-calls';
+import type { Context } from './context';
+import { reportFonts } from './reports';
+import { hasVersion, namesIn } from './route-calls';
 
-/** The versions of a family that may have fonts on a route: the earlier one first. */
 export function versionsOn(route: Route, record: Installation): Release[] {
-  const placements: Placement[] = record.previous ? [record.previous, record] : [record];
-  return placements.filter((placement) => placement.route === route.id).map(({ release }) => release);
+  return placementsOf(record)
+    .filter((placement) => placement.route === route.id)
+    .map(({ release }) => release);
 }
 
 /** Each registered name's family. Two can share names when one has left the catalog and come back renamed. */
 export function nameOwners(context: Context): Map<string, string> {
   return new Map(
-    Object.values(context.state().records).flatMap(({ familyId, registeredPostscriptNames }) =>
-      registeredPostscriptNames.map((name) => [name, familyId] as const),
-    ),
+    context
+      .records()
+      .flatMap(({ familyId, registeredPostscriptNames }) =>
+        registeredPostscriptNames.map((name) => [name, familyId] as const),
+      ),
   );
 }
 
@@ -38,9 +41,9 @@ export function takeStock(
   }
 }
 
-/** Whether the record's release is on the device by a route that installs all or nothing. */
+/** Whether the listed `names` are the record's release, whole, and not the version before it. */
 export async function hasArrived(route: Route, record: Installation, names: string[]): Promise<boolean> {
   if (!isWhole(record.release, names)) return false;
   if (!record.previous || record.previous.release.version === record.version) return true;
-  return (await route.registrar.hasVersion?.(record.release).catch(() => false)) ?? false;
+  return hasVersion(route, record.release);
 }
