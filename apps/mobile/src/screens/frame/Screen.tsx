@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../components/Banner';
+import { TopBar } from '../../components/TopBar';
+import { useCatalogFault, useCatalogPresence } from '../../hooks/use-catalog-status';
+import { useStack } from '../../hooks/use-stack';
+import { useWords } from '../../i18n/format';
+
+function CatalogBanner(): ReactElement | null {
+  const { t } = useWords();
+  const fault = useCatalogFault();
+  if (useCatalogPresence() !== 'present' || !fault) return null;
+  return fault === 'unreachable' ? (
+    <Banner icon="wifi-off" text={t('catalog.offline')} />
+  ) : (
+    <Banner icon="arrow-up-circle" text={t('catalog.needsUpdate')} />
+  );
+}
+
+interface Props {
+  /** Adds a bar with this title and a way back. A tab's first screen has none. */
+  title?: string;
+  barColors?: { background: string; text: string };
+  children: ReactNode;
+}
+
+export function Screen({ title, barColors, children }: Props): ReactElement {
+  const { top, left, right } = useSafeAreaInsets();
+  const stack = useStack();
+  const paddingHorizontal = Math.max(left, right);
+  return (
+    <>
+      <View style={{ paddingTop: top, paddingHorizontal, backgroundColor: barColors?.background }}>
+        <CatalogBanner />
+        {title !== undefined && <TopBar title={title} ink={barColors?.text} onBack={() => stack.goBack()} />}
+      </View>
+      <View role="main" style={{ flex: 1, paddingHorizontal }}>
+        {children}
+      </View>
+    </>
+  );
+}
