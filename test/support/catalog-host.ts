@@ -18,6 +18,7 @@ export type CatalogHost = ReturnType<typeof createCatalogHost>;
 /** What one test's server holds and has been asked for, and ways to make it answer otherwise. */
 export function createCatalogHost(dir: string) {
   const fileOf = (url: string) => path.join(dir, url);
+  const bytesOf = (style: FontStyle) => readFileSync(fileOf(style.fileUrl));
   const manifest: CatalogManifest = JSON.parse(readFileSync(fileOf('manifest.json'), 'utf8'));
   const requests: SeenRequest[] = [];
   const answers = new Map<string, RequestHandler>();
@@ -44,6 +45,7 @@ export function createCatalogHost(dir: string) {
     intercept,
     answer,
     fileOf,
+    bytesOf,
     requestsFor: (url: string) => requests.filter((request) => request.url === url),
 
     family(name: string) {
@@ -59,18 +61,25 @@ export function createCatalogHost(dir: string) {
       answer('manifest.json', (_request, response) => response.json(edition));
     },
 
-    /** Sends only the first bytes of a font, and keeps the connection open until `drop` is called. */
-    stall({ fileUrl, fileBytes }: FontStyle, afterBytes = 0) {
-      const stalled: Response[] = [];
-      const restore = answer(fileUrl, (_request, response) => {
-        stalled.push(response);
-        response.writeHead(200, { 'Content-Length': fileBytes });
-        response.write(readFileSync(fileOf(fileUrl)).subarray(0, afterBytes));
+    /** Sends only the first share of a font, and leaves every request for it hanging. */
+    stall(style: FontStyle, share: number) {
+      const bytes = bytesOf(style);
+      const sentBytes = Math.ceil(bytes.length * share);
+      const hanging: { finish: () => void; response: Response }[] = [];
+      const restore = answer(style.fileUrl, ({ headers }, response, next) => {
+        if (headers.range) return void hanging.push({ response, finish: next });
+        response.writeHead(200, { 'Content-Length': bytes.length }).write(bytes.subarray(0, sentBytes));
+        hanging.push({ response, finish: () => response.end(bytes.subarray(sentBytes)) });
       });
       return {
+        sentBytes,
+        finish() {
+          restore();
+          hanging.forEach(({ finish }) => finish());
+        },
         drop() {
           restore();
-          stalled.forEach((response) => response.destroy());
+          hanging.forEach(({ response }) => response.destroy());
         },
       };
     },

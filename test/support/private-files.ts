@@ -20,3 +20,9 @@ export function privateFiles(page: Page, below = '') {
     return sizes;
   }, below);
 }
+
+/** The sizes of the files that the desktop route's downloads have put on disk. */
+export async function downloadedSizes(page: Page) {
+  const files = await privateFiles(page, 'system/cache/downloads/');
+  return Object.values(files);
+}

@@ -84,7 +84,8 @@ html > body {
   grid-template-columns: repeat(auto-fit, minmax(270px, 1fr));
   align-items: start;
   gap: 16px 32px;
-  padding: 8px 16px 16px;
+  padding: 12px 16px 16px;
+  border-top: 1px solid var(--line);
   overflow-y: auto;
 }
 
