@@ -1,17 +1,11 @@
 import type { FamilyDetails } from '@letterloft/catalog';
-import { sumBy } from 'es-toolkit';
 import type { Measurements, StaticStyle } from '../described-family';
-import { USAGES, wireBytes, type Drawing, type ImageFormat, type Usage } from './drawing';
+import { freeIdleFaces } from '../measure/open-faces';
+import { USAGES, type Drawing, type ImageFormat } from './drawing';
 import { imageFault, layoutFault, type DrawingFault } from './faults';
-import type { Layout } from './layout';
+import { drawWithinBudget, type PageImages } from './page-budget';
 import { render } from './render';
 import { specimenOf, type Specimen } from './specimen';
-
-interface PageImages {
-  /** In the order of the family's styles. */
-  styleRows: { styleId: string; image: Drawing }[];
-  characterGrids: { script: string; characters: string; image: Drawing }[];
-}
 
 export interface DrawnFamily extends PageImages, Pick<FamilyDetails, 'pangrams' | 'metrics'> {
   imageFormat: ImageFormat;
@@ -21,71 +15,7 @@ export interface DrawnFamily extends PageImages, Pick<FamilyDetails, 'pangrams' 
   faults: DrawingFault[];
 }
 
-/** A page may cost 300 kB on the wire: 13 names, its own rows and grids, and 34 kB left for details.json. */
-const NAME_BUDGET = 12_000;
-const PAGE_BUDGET = 110_000;
-
-/** Shares of full resolution, tried in turn until the pixels fit their budget. */
-const RESOLUTIONS = [1, 0.85, 0.7, 0.55, 0.4, 0.25];
-
-type Render = (layout: Layout, usage: Usage) => Promise<Drawing>;
-
-interface Budgeted<T> {
-  draw(render: Render): Promise<T>;
-  fits(drawn: T): boolean;
-}
-
-const nameOf = (specimen: Specimen): Budgeted<Drawing> => ({
-  draw: (render) => render(specimen.name, USAGES.name),
-  fits: (name) => wireBytes(name) <= NAME_BUDGET,
-});
-
-const pageOf = (specimen: Specimen): Budgeted<PageImages> => ({
-  draw: async (render) => ({
-    styleRows: await Promise.all(
-      specimen.styleRows.map(async ({ style, layout }) => ({
-        styleId: style.id,
-        image: await render(layout, USAGES.styleRow),
-      })),
-    ),
-    characterGrids: await Promise.all(
-      specimen.grids.map(async ({ script, layout }) => ({
-        script,
-        characters: layout.runs.map((run) => run.text).join(''),
-        image: await render(layout, USAGES.grid),
-      })),
-    ),
-  }),
-  fits: (page) =>
-    sumBy([...page.styleRows, ...page.characterGrids], ({ image }) => wireBytes(image)) <= PAGE_BUDGET,
-});
-
-async function asSvg<T>({ draw, fits }: Budgeted<T>): Promise<T | undefined> {
-  const drawn = await draw((layout, usage) => render(layout, usage, 'svg'));
-  return fits(drawn) ? drawn : undefined;
-}
-
-async function asWebp<T>(part: Budgeted<T>, [share = 1, ...lower] = RESOLUTIONS): Promise<T> {
-  const drawn = await part.draw((layout, usage) =>
-    render(layout, { ...usage, points: usage.points * share }, 'webp'),
-  );
-  return part.fits(drawn) || lower.length === 0 ? drawn : asWebp(part, lower);
-}
-
-/** Outlines are lighter than pixels and sharp at any size, unless the letters are coloured or textured. */
-async function drawWithinBudget(specimen: Specimen): Promise<PageImages & { name: Drawing }> {
-  const name = specimen.name.face.isColor ? undefined : await asSvg(nameOf(specimen));
-  const page = name && (await asSvg(pageOf(specimen)));
-  if (name && page) return { name, ...page };
-  return { name: await asWebp(nameOf(specimen)), ...(await asWebp(pageOf(specimen))) };
-}
-
-export async function drawFamily(
-  name: string,
-  styles: readonly StaticStyle[],
-  measured: Measurements,
-): Promise<DrawnFamily> {
-  const specimen = specimenOf(name, styles, measured);
+async function drawSpecimen(specimen: Specimen): Promise<DrawnFamily> {
   const images = await drawWithinBudget(specimen);
   const imageFormat = images.name.format;
 
@@ -101,4 +31,13 @@ export async function drawFamily(
   ].flatMap(({ subject, kind }) => (kind ? { kind, subject } : []));
 
   return { ...images, imageFormat, lines, pangrams: specimen.pangrams, metrics: specimen.metrics, faults };
+}
+
+/** Every image that shows a family, with what live text needs to know of it. */
+export function drawFamily(
+  name: string,
+  styles: readonly StaticStyle[],
+  measured: Measurements,
+): Promise<DrawnFamily> {
+  return drawSpecimen(specimenOf(name, styles, measured)).finally(freeIdleFaces);
 }

@@ -1,6 +1,7 @@
 import { normalizeLanguage, scriptOfLanguage } from '@letterloft/catalog';
-import { Face } from '../measure/face';
+import type { Face } from '../measure/face';
 import { heightsOf } from '../measure/letter-height';
+import { freeIdleFaces, openFace } from '../measure/open-faces';
 import { USAGES, wireBytes, type Drawing, type ImageFormat } from './drawing';
 import { layoutFault } from './faults';
 import { inkOf, layOutLine, type Layout } from './layout';
@@ -15,10 +16,11 @@ export function layOutText(face: Face, text: string, script: string, language?: 
   return layoutFault(layout) ? undefined : layout;
 }
 
-function layOutPhrase(font: Uint8Array, text: string, language: string): Layout | undefined {
+async function layOutPhrase(font: Uint8Array, text: string, language: string): Promise<Layout | undefined> {
+  await freeIdleFaces();
   // A line of code is Latin in every language.
   const script = /[^\P{L}\p{sc=Latin}]/u.test(text) ? scriptOfLanguage(normalizeLanguage(language)) : 'Latn';
-  return layOutText(Face.open(font), text.normalize(), script, language);
+  return layOutText(openFace(font), text.normalize(), script, language);
 }
 
 /** A line for a card, in the family's image format. Undefined when the font cannot write the text. */
@@ -27,7 +29,7 @@ export async function drawLine(
   text: string,
   { language, format }: { language: string; format: ImageFormat },
 ): Promise<Drawing | undefined> {
-  const layout = layOutPhrase(font, text, language);
+  const layout = await layOutPhrase(font, text, language);
   return layout && render(layout, USAGES.line, format);
 }
 
@@ -37,7 +39,7 @@ export async function drawTitle(
   text: string,
   language: string,
 ): Promise<Drawing | undefined> {
-  const layout = layOutPhrase(font, text, language);
+  const layout = await layOutPhrase(font, text, language);
   // Some colour glyphs have no plain outline to tint.
   if (!layout || inkOf(layout).some(({ outline }) => outline.contours.length === 0)) return undefined;
   const svg = drawSvg(layout, USAGES.title);

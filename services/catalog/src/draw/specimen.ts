@@ -2,8 +2,9 @@ import { regularStyle, scriptOfLanguage, type FamilyDetails } from '@letterloft/
 import { SAMPLES } from '../../curation/samples';
 import type { Measurements, StaticStyle } from '../described-family';
 import { isRightToLeft } from '../measure/alphabets';
-import { Face } from '../measure/face';
+import type { Face } from '../measure/face';
 import { heightsOf } from '../measure/letter-height';
+import { openFace } from '../measure/open-faces';
 import { SYMBOLS } from '../measure/scripts';
 import { layoutFault } from './faults';
 import { layOutGrid, layOutLine, type Layout } from './layout';
@@ -40,8 +41,8 @@ function sampleLines(face: Face, { scripts, languages }: Measurements): Map<stri
 }
 
 export function specimenOf(name: string, styles: readonly StaticStyle[], measured: Measurements): Specimen {
-  const regular = Face.open(regularStyle(styles).bytes);
-  const faces = [...new Set([regular, ...styles.map((style) => Face.open(style.bytes))])];
+  const regular = openFace(regularStyle(styles).bytes);
+  const faces = [...new Set([regular, ...styles.map((style) => openFace(style.bytes))])];
   const [primary = SYMBOLS] = measured.scripts;
   const { letterHeight } = measured.shape;
   const heightIn = (script: string): number => heightsOf(regular, script).letterHeight;
@@ -68,7 +69,7 @@ export function specimenOf(name: string, styles: readonly StaticStyle[], measure
   return {
     name: label(regular, name),
     lines: sampleLines(regular, measured),
-    styleRows: styles.map((style) => ({ style, layout: label(Face.open(style.bytes), style.styleName) })),
+    styleRows: styles.map((style) => ({ style, layout: label(openFace(style.bytes), style.styleName) })),
     grids,
     pangrams,
     metrics: metricsOf(faces, typed, primary === 'Latn' ? letterHeight : heightIn(primary)),

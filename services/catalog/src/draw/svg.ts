@@ -15,21 +15,24 @@ function pathAfterOrigin({ contours }: Outline, scale: number): string {
   let [path, penX, penY] = ['', 0, 0];
   for (const contour of contours) {
     let previous = '';
-    for (const [index, segment] of contour.entries()) {
-      const offsets = segment.flatMap(([x, y]) => [
-        Math.round(x * scale) - penX,
-        Math.round(-y * scale) - penY,
-      ]);
-      if (index > 0 && offsets.every((offset) => offset === 0)) continue;
-      const command = index === 0 ? 'm' : 'lqc'.charAt(segment.length - 1);
-      path += (command === previous ? ' ' : command) + offsets.join(' ');
+    for (const segment of contour) {
+      let [offsets, dx, dy] = ['', 0, 0];
+      for (const point of segment) {
+        dx = Math.round(point[0] * scale) - penX;
+        dy = Math.round(-point[1] * scale) - penY;
+        offsets += ` ${dx} ${dy}`;
+      }
+      const command = previous ? 'lqc'.charAt(segment.length - 1) : 'm';
+      // Only a cubic can come back to its start and still enclose ink.
+      if (dx === 0 && dy === 0 && (command === 'l' || command === 'q')) continue;
+      path += command === previous ? offsets : command + offsets;
       previous = command;
-      penX += offsets.at(-2) ?? 0;
-      penY += offsets.at(-1) ?? 0;
+      penX += dx;
+      penY += dy;
     }
     path += 'z';
   }
-  return path.replaceAll(' -', '-');
+  return path.replace(/(?<=[a-z]) | (?=-)/g, '');
 }
 
 /**

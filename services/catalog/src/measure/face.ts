@@ -1,7 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-import { once } from 'es-toolkit';
+import { once, sumBy } from 'es-toolkit';
 import * as hb from 'harfbuzzjs';
-import { outlineOf, type Bounds, type Outline, type Point, type Segment } from './outline';
+import { isSameDrawing, outlineOf, type Bounds, type Outline, type Point, type Segment } from './outline';
 
 /** In ems from the start of its text, on the baseline. */
 export interface PlacedGlyph {
@@ -25,30 +24,22 @@ const WIDEST_SPACE = 4;
 const INVISIBLE = /[\p{Separator}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 const buffer = new hb.Buffer();
-const openFaces = new WeakMap<Uint8Array, Face>();
 
 /** A static font file, opened for shaping. Every length is in ems. */
 export class Face {
   readonly isColor: boolean;
   private readonly font: hb.Font;
   private readonly unitsPerEm: number;
-  private readonly notdefExtents: Bounds | undefined;
+  private readonly notdefExtents: hb.GlyphExtents | undefined;
   private readonly inked = new Map<number, boolean>();
   private readonly outlines = new Map<number, Outline | undefined>();
 
-  /** HarfBuzz keeps a copy of the file for as long as `bytes` lives. */
-  static open(bytes: Uint8Array): Face {
-    const face = openFaces.get(bytes) ?? new Face(bytes);
-    openFaces.set(bytes, face);
-    return face;
-  }
-
-  private constructor(readonly bytes: Uint8Array) {
+  constructor(readonly bytes: Uint8Array) {
     const face = new hb.Face(new hb.Blob(bytes));
     this.font = new hb.Font(face);
     this.unitsPerEm = face.upem;
     this.isColor = face.hasColorLayers() || face.hasColorPaint() || face.hasColorPng();
-    this.notdefExtents = this.extents(NOTDEF);
+    this.notdefExtents = this.font.glyphExtents(NOTDEF);
   }
 
   /** Above and below the baseline, both positive. */
@@ -138,12 +129,12 @@ export class Face {
   }
 
   private hasOwnInk(id: number): boolean {
-    const extents = this.extents(id);
-    if (!extents) return false;
-    if (extents.right !== this.notdefExtents?.right || extents.top !== this.notdefExtents.top) return true;
+    const { width, height } = this.font.glyphExtents(id) ?? {};
+    if (!width || !height) return false;
+    if (width !== this.notdefExtents?.width || height !== this.notdefExtents.height) return true;
     // A box has a hole. A solid block is what a redacting font means to draw.
     const contours = this.contours(id);
-    return contours.length < 2 || !isDeepStrictEqual(contours, this.contours(NOTDEF));
+    return contours.length < 2 || !isSameDrawing(contours, this.contours(NOTDEF));
   }
 
   private contours(id: number): Segment[][] {
@@ -157,7 +148,7 @@ export class Face {
       else if (type !== 'Z') contours.at(-1)?.push(points);
     }
     // Old fonts keep anchors as contours of one point.
-    return contours.filter((contour) => contour.flat().length > 3);
+    return contours.filter((contour) => sumBy(contour, (segment) => segment.length) > 3);
   }
 
   /** A colour glyph need not have an outline of its own. */

@@ -1,8 +1,8 @@
 import { regularStyle, type FamilyDetails } from '@letterloft/catalog';
 import type { Measurements, StaticStyle } from '../described-family';
 import { coverageOf, rangesOf } from './coverage';
-import { Face } from './face';
 import { hasKanji, languagesOf } from './languages';
+import { openFace } from './open-faces';
 import { scriptsOf, SYMBOLS } from './scripts';
 import { shapeOf } from './shape';
 
@@ -14,8 +14,8 @@ export interface MeasuredFamily extends Measurements {
 
 /** `primaryScript` is the source's word for what the family was made for. It counts if the glyphs bear it out. */
 export function measureFamily(styles: readonly StaticStyle[], primaryScript?: string): MeasuredFamily {
-  const regular = Face.open(regularStyle(styles).bytes);
-  const coverage = coverageOf(styles.map((style) => Face.open(style.bytes)));
+  const regular = openFace(regularStyle(styles).bytes);
+  const coverage = coverageOf(styles.map((style) => openFace(style.bytes)));
   const languages = languagesOf(coverage);
   const kanaOnly = languages.includes('ja') && !hasKanji(coverage);
   const scripts = scriptsOf(coverage, { languages, kanaOnly }, primaryScript);

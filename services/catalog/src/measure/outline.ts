@@ -38,6 +38,16 @@ export function centerOf({ left, right, bottom, top }: Bounds): Point {
   return [(left + right) / 2, (bottom + top) / 2];
 }
 
+/** Whether two glyphs have the same points, wherever each stands. */
+export function isSameDrawing(a: readonly Contour[], b: readonly Contour[]): boolean {
+  const [first, second] = [a, b].map((contours) => {
+    const points = contours.flat(2);
+    const [startX, startY] = points[0] ?? [0, 0];
+    return points.map(([x, y]) => [x - startX, y - startY].map((ems) => ems.toFixed(4))).join();
+  });
+  return first === second;
+}
+
 const between = (a: Point, b: Point, t: number): Point => [
   a[0] + (b[0] - a[0]) * t,
   a[1] + (b[1] - a[1]) * t,
