@@ -10,8 +10,15 @@ export const CATALOG_URL = 'https://fonts.example.com/';
 
 /** Runs one of Expo's tools offline, with none of the developer's own build settings. */
 export function runExpoTool(cwd: string, [tool, ...args]: string[], settings: Record<string, string> = {}) {
-  const { PATH, HOME, TMPDIR } = process.env;
-  const env = { PATH, HOME, TMPDIR, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
+  const env = {
+    PATH: process.env.PATH,
+    HOME: process.env.HOME,
+    TMPDIR: tmpdir(),
+    CI: '1',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DOTENV: '1',
+  };
   return promisify(execFile)(path.join(REPO, 'node_modules/.bin', tool), args, {
     cwd,
     env: { ...env, ...settings },
