@@ -144,6 +144,7 @@ export const ALIASES: Record<string, string[]> = {
   'Yeon Sung': ['연성체', '배민 연성체'],
 
   // Chinese
+  'Chocolate Classical Sans': ['朱古力黑體', '朱古力黑体'],
   Huninn: ['粉圓', '粉圆'],
   Iansui: ['芫荽'],
   'LXGW Marker Gothic': ['霞鶩漫黑', '霞鹜漫黑'],

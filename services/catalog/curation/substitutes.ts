@@ -6,7 +6,7 @@ export const SUBSTITUTES: Record<string, string[]> = {
   // Sans
   'Akzidenz-Grotesk': ['Archivo', 'Hanken Grotesk', 'Schibsted Grotesk', 'Work Sans', 'Inter'],
   Aptos: ['Inter', 'Hanken Grotesk', 'Public Sans', 'Figtree', 'IBM Plex Sans'],
-  Arial: ['Arimo', 'Inter', 'Roboto', 'Public Sans', 'Heebo'],
+  Arial: ['Arimo', 'Inter', 'Roboto', 'Public Sans', 'Heebo', 'IBM Plex Sans'],
   'Arial Black': ['Archivo Black', 'Bowlby One', 'Inter'],
   'Arial Narrow': ['Archivo Narrow', 'Roboto Condensed', 'Pragati Narrow', 'Sofia Sans Semi Condensed'],
   'Arial Rounded': ['Varela Round', 'Nunito', 'M PLUS Rounded 1c', 'Quicksand'],
@@ -42,8 +42,8 @@ export const SUBSTITUTES: Record<string, string[]> = {
 
   // Serif
   Baskerville: ['Libre Baskerville', 'Baskervville'],
-  Bembo: ['Cardo', 'EB Garamond', 'Crimson Pro'],
-  Bodoni: ['Bodoni Moda', 'Libre Bodoni', 'Playfair Display'],
+  Bembo: ['Cardo', 'EB Garamond', 'Crimson Pro', 'Cormorant Garamond'],
+  Bodoni: ['Bodoni Moda', 'Libre Bodoni', 'Bodoni Moda SC', 'Playfair Display'],
   'Book Antiqua': ['Crimson Pro', 'EB Garamond', 'Lora'],
   Cambria: ['Caladea', 'PT Serif', 'Noticia Text', 'Domine', 'Lora'],
   Caslon: ['Libre Caslon Text', 'Libre Caslon Display', 'EB Garamond'],
@@ -78,7 +78,16 @@ export const SUBSTITUTES: Record<string, string[]> = {
   'Bradley Hand': ['Caveat', 'Handlee', 'Kalam', 'Indie Flower'],
   'Brush Script MT': ['Yellowtail', 'Mr Dafoe', 'Damion', 'Kaushan Script'],
   Chalkboard: ['Comic Neue', 'Short Stack', 'Patrick Hand', 'Schoolbell'],
-  'Comic Sans': ['Comic Relief', 'Comic Neue', 'Short Stack', 'Patrick Hand', 'Pangolin', 'Delius'],
+  'Comic Sans': [
+    'Comic Relief',
+    'Comic Neue',
+    'Short Stack',
+    'Patrick Hand',
+    'Pangolin',
+    'Delius',
+    'Itim',
+    'Schoolbell',
+  ],
   'Cooper Black': ['Caprasimo', 'Corben', 'Chango', 'Shrikhand'],
   Copperplate: ['Balthazar', 'Marcellus SC', 'Cinzel'],
   'Edwardian Script': ['Pinyon Script', 'Imperial Script', 'Monsieur La Doulaise', 'Great Vibes'],

@@ -7,7 +7,7 @@ const SEPARATORS =
   /[^\n a-z0-9\u00df-\u05bd\u05d0-\u05f2\u0620-\u10ff\u1200-\u1fff\u3005\u3041-\u30fa\u30fc-\ud7a3]/g;
 
 /** "The" and "for the", which are written as part of the next word. */
-const ARABIC_ARTICLE = /(?<![\u0620-\u06ff])[ال]ل(?=[\u0620-\u06ff])/g;
+const ARABIC_ARTICLE = /[ال]ل(?<![\u0620-\u06ff]..)(?=[\u0620-\u06ff])/g;
 
 /** Letters that people type for one another and that Unicode does not decompose. */
 // prettier-ignore
@@ -32,14 +32,21 @@ export function foldLetters(text: string): string {
     .replace(VARIANT_LETTERS, plainLetter);
 }
 
-/**
- * Each text's folded words, with one or more spaces between them.
- * All are folded as one string, because on Hermes each `normalize` is a call into the platform.
- */
-export function foldAll(texts: readonly string[]): string[] {
+/** Folds them as one string, because on Hermes each `normalize` is a call into the platform. */
+function foldAll(texts: readonly string[]): string[] {
   if (texts.length === 0) return [];
-  const lines = texts.map((text) => text.replaceAll('\n', ' ')).join('\n');
-  return foldLetters(lines).replace(SEPARATORS, ' ').split('\n');
+  const folded = foldLetters(texts.join('\n')).replace(SEPARATORS, ' ').split('\n');
+  return folded.length === texts.length ? folded : foldAll(texts.map((text) => text.replaceAll('\n', ' ')));
+}
+
+/** For indexing many texts at once. Punctuation leaves empty words. */
+export function forEachFolded<T>(
+  items: T[],
+  textOf: (item: T) => string,
+  use: (words: string[], item: T) => void,
+): void {
+  const folded = foldAll(items.map(textOf));
+  items.forEach((item, i) => use(folded[i]?.split(' ') ?? [], item));
 }
 
 export function wordsOf(text: string): string[] {

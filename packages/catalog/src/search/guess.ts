@@ -1,13 +1,24 @@
-import { isDescription, lookAlikes, matchQuery } from './match';
-import { nonEmpty, SCORES, type Matches } from './rank';
-import { isFiller, isTerm, keyOf, possibleStems, readQuery, type Part } from './read-query';
+import type { Family } from '../manifest';
+import type { Lexicon } from './lexicon';
+import { matchQuery, matchSubstitute } from './match';
+import { isSure, nonEmpty, SCORES, type Matches } from './rank';
+import {
+  isDescription,
+  isFiller,
+  isTerm,
+  keyOf,
+  possibleStems,
+  readQuery,
+  withoutFillers,
+  type Part,
+} from './read-query';
 import { byPopularity, type SearchIndex } from './search-index';
 
 /** One idea of what a half-typed or misspelt query was meant to be. */
 type Guess = (index: SearchIndex, parts: Part[]) => Matches | undefined;
 
 /** The fewest letters from which each kind of guess is more often right than wrong. */
-const MIN_LENGTH = { start: 3, slip: 4, slipInStart: 5, termBesideNames: 5, twoEdits: 7 };
+const MIN_LENGTH = { start: 3, slip: 4, slipInStart: 5, termBesideNames: 5, twoEdits: 8 };
 const MAX_REWRITES = 8;
 /** Puts the best guess below the worst real match, boosted or not. */
 const GUESS_WEIGHT = SCORES.nearMiss / SCORES.name / 2;
@@ -22,16 +33,18 @@ function rewrite(parts: Part[], at: number, count: number, key: string): string[
 function firstThatFinds(index: SearchIndex, rewrites: string[][]): Matches | undefined {
   for (const words of rewrites.slice(0, MAX_REWRITES)) {
     const matches = matchQuery(index, readQuery(words, index.terms));
-    if (matches.tiers.some((tier) => tier.score > SCORES.nearMiss)) return matches;
+    if (isSure(matches)) return matches;
   }
   return undefined;
 }
 
-function familiesNamed({ names }: SearchIndex, keys: string[]): Matches {
-  return { tiers: nonEmpty([{ score: SCORES.nearMiss, families: byPopularity(names.getAll(keys)) }]) };
+function familiesNamed(
+  { names, aliases }: SearchIndex,
+  keysIn: (names: Lexicon<Family>) => string[],
+): Matches {
+  const families = [names, aliases].flatMap((lexicon) => byPopularity(lexicon.getAll(keysIn(lexicon))));
+  return { tiers: nonEmpty([{ score: SCORES.nearMiss, families }]) };
 }
-
-const withoutFillers = (parts: Part[]): Part[] => parts.filter((part) => !isFiller(part));
 
 /** "handw", "rounded sa", "back to sch" */
 const halfTypedTerm: Guess = (index, parts) =>
@@ -58,7 +71,7 @@ const wellKnownFont: Guess = (index, typed) => {
       ...(isWholeName && key.length >= MIN_LENGTH.start ? substitutes.startingWith(key) : []),
       ...(isWholeName && key.length >= MIN_LENGTH.slip ? substitutes.oneSlipFrom(key) : []),
     ]);
-    if (substitute) return lookAlikes(index, substitute, rest.filter(isTerm));
+    if (substitute) return matchSubstitute(index, substitute, rest);
   }
   return undefined;
 };
@@ -75,10 +88,11 @@ const halfTypedDesigner: Guess = (index, parts) => {
 
 function respelt(minLength: number, spellings: (index: SearchIndex, word: string) => string[]): Guess {
   return (index, parts) => {
-    const words = parts.filter((part) => !isTerm(part));
-    const unknown = words.filter(({ text }) => index.nameWords.get(text).length === 0);
-    const rewrites = (unknown.length > 0 ? unknown : words)
-      .filter(({ text }) => text.length >= minLength)
+    const rewrites = parts
+      .filter(
+        (part) =>
+          part.text.length >= minLength && !isTerm(part) && index.nameWords.get(part.text).length === 0,
+      )
       .flatMap((part) =>
         spellings(index, part.text).map((key) => rewrite(parts, parts.indexOf(part), 1, key)),
       );
@@ -122,13 +136,15 @@ const slipInHalfTypedWord = respelt(MIN_LENGTH.slipInStart, ({ nameWords, terms 
 const insideName: Guess = (index, parts) => {
   const key = keyOf(withoutFillers(parts));
   const isTelling = key.length >= MIN_LENGTH.slip || /[\u4e00-\ud7a3]/.test(key);
-  return isTelling ? familiesNamed(index, index.names.containing(key)) : undefined;
+  return isTelling ? familiesNamed(index, (names) => names.containing(key)) : undefined;
 };
 
 /** "monserat" */
 const nameSpeltByEar: Guess = (index, parts) => {
   const key = keyOf(withoutFillers(parts));
-  return key.length >= MIN_LENGTH.twoEdits ? familiesNamed(index, index.names.twoEditsFrom(key)) : undefined;
+  return key.length >= MIN_LENGTH.twoEdits
+    ? familiesNamed(index, (names) => names.twoEditsFrom(key))
+    : undefined;
 };
 
 /** "playfare", "caligrafy" */
@@ -140,10 +156,11 @@ const wordSpeltByEar = respelt(MIN_LENGTH.twoEdits, ({ nameWords, substitutes, t
 const anyFont: Guess = ({ families }, parts) =>
   parts.every(isFiller) ? { tiers: [{ score: SCORES.term, families }] } : undefined;
 
-function guessesFor(parts: Part[], bestScore = 0): Guess[] {
+function guessesFor(parts: Part[], found: Matches): Guess[] {
+  const bestScore = found.tiers[0]?.score ?? 0;
   if (bestScore >= SCORES.alias) return [];
   if (isDescription(parts)) return bestScore > 0 ? [] : [halfTypedTerm];
-  if (bestScore > SCORES.nearMiss) {
+  if (isSure(found)) {
     const followsTerms = parts.length > 1 && isDescription(parts.slice(0, -1));
     return followsTerms || keyOf(parts.slice(-1)).length >= MIN_LENGTH.termBesideNames ? [halfTypedTerm] : [];
   }
@@ -165,7 +182,7 @@ function guessesFor(parts: Part[], bestScore = 0): Guess[] {
 
 /** Adds the first guess that finds anything. The less that the query found as typed, the more are tried. */
 export function addGuess(index: SearchIndex, parts: Part[], found: Matches): Matches {
-  for (const guess of guessesFor(parts, found.tiers[0]?.score)) {
+  for (const guess of guessesFor(parts, found)) {
     const guessed = guess(index, parts);
     if (!guessed?.tiers.length) continue;
     if (found.tiers.length === 0) return guessed;

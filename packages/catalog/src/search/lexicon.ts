@@ -13,14 +13,17 @@ function oneSlipApart(typed: string, key: string): boolean {
 export class Lexicon<T> {
   private readonly values = new Map<string, T[]>();
   /** The keys, one a line: without a JIT, one native scan is ten times faster than a loop over them. */
-  private lines: string | undefined;
+  private lines = '\n';
 
   add(key: string, value: T): void {
     if (!key) return;
     const values = this.values.get(key);
-    if (values) values.push(value);
-    else this.values.set(key, [value]);
-    this.lines = undefined;
+    if (values) {
+      values.push(value);
+    } else {
+      this.values.set(key, [value]);
+      this.lines += key + '\n';
+    }
   }
 
   get(key: string): readonly T[] {
@@ -33,7 +36,7 @@ export class Lexicon<T> {
 
   /** A line break at either end of `part` ties it to that end of the key. */
   containing(part: string): string[] {
-    const lines = (this.lines ??= `\n${Array.from(this.values.keys()).join('\n')}\n`);
+    const { lines } = this;
     const keys: string[] = [];
     let at = part.trim() ? lines.indexOf(part) : -1;
     while (at >= 0) {
@@ -52,9 +55,12 @@ export class Lexicon<T> {
     return this.sharingHalfOf(typed, '\n').filter((key) => oneSlipApart(typed, key));
   }
 
+  /** The first letter must be right, or nearly any word would find something. */
   startingOneSlipFrom(typed: string): string[] {
-    return this.sharingHalfOf(typed, '').filter((key) =>
-      [-1, 0, 1].some((extra) => oneSlipApart(typed, key.slice(0, typed.length + extra))),
+    return this.sharingHalfOf(typed, '').filter(
+      (key) =>
+        key[0] === typed[0] &&
+        [-1, 0, 1].some((extra) => oneSlipApart(typed, key.slice(0, typed.length + extra))),
     );
   }
 

@@ -10,8 +10,10 @@ export const SCORES = {
   alias: 60,
   prefixOneLetterShort: 36, prefix: 30,
   wordsOneSlipFromName: 18, words: 15,
-  term: 9, designer: 7,
-  nearMiss: 4,
+  jumbledName: 9,
+  wordsAndTerms: 5,
+  term: 3, designer: 2.5,
+  nearMiss: 1.5,
 };
 
 /** Families that match equally well, in the order that breaks their tie. */
@@ -30,6 +32,11 @@ export interface Matches {
 
 export function nonEmpty(tiers: Tier[]): Tier[] {
   return tiers.filter((tier) => tier.families.length > 0);
+}
+
+/** Something matches that needs no slip to explain it. */
+export function isSure({ tiers }: Matches): boolean {
+  return tiers.some(({ score }) => score !== SCORES.jumbledName && score !== SCORES.nearMiss);
 }
 
 export function rank(

@@ -1,5 +1,6 @@
 import type { Lexicon } from './lexicon';
 import type { Term } from './terms';
+import { ALSO_IN_NAMES } from './vocabulary/en';
 
 /** A term, which may be several words long, or one other word. */
 export interface Part {
@@ -19,6 +20,13 @@ const PIECES = new RegExp(`[${UNSPACED}]|[^${UNSPACED}]+`, 'g');
 export const isFiller = (part: Part): boolean => part.terms[0]?.kind === 'filler';
 export const isTerm = (part: Part): boolean => part.terms.length > 0;
 export const keyOf = (parts: readonly Part[]): string => parts.map((part) => part.text).join('');
+export const withoutFillers = (parts: Part[]): Part[] => parts.filter((part) => !isFiller(part));
+export const onlyDescribes = (part: Part): boolean => isTerm(part) && !ALSO_IN_NAMES.includes(part.text);
+
+/** The query asks for a kind of font and names none. */
+export function isDescription(parts: Part[]): boolean {
+  return parts.every(onlyDescribes) && !parts.every(isFiller);
+}
 
 /** The vocabulary's stems that `text` could be a form of, the longest first. */
 export function possibleStems(text: string, lastWordLength = text.length): string[] {

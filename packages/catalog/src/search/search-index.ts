@@ -1,5 +1,5 @@
 import type { CatalogManifest, Family } from '../manifest';
-import { foldAll } from './fold';
+import { forEachFolded } from './fold';
 import { Lexicon } from './lexicon';
 import { indexTerms, type Term } from './terms';
 
@@ -9,8 +9,10 @@ export interface SearchIndex {
   manifest: CatalogManifest;
   /** The most popular first. */
   families: Family[];
-  /** Names and aliases, without their spaces. */
+  /** Without their spaces, like `aliases` and `substitutes`. */
   names: Lexicon<Family>;
+  aliases: Lexicon<Family>;
+  /** The words of both names and aliases. */
   nameWords: Lexicon<Family>;
   /** The credits that hold each word. */
   designerWords: Lexicon<string>;
@@ -22,28 +24,24 @@ export function byPopularity(families: readonly Family[]): Family[] {
   return families.slice().sort((a, b) => b.popularity - a.popularity);
 }
 
-function forEachFolded<T>(
-  items: T[],
-  textOf: (item: T) => string,
-  use: (words: string[], item: T) => void,
-): void {
-  const folded = foldAll(items.map(textOf));
-  items.forEach((item, i) => use(folded[i]?.split(' ') ?? [], item));
-}
-
 export function buildIndex(manifest: CatalogManifest): SearchIndex {
   const families = byPopularity(manifest.families);
   const names = new Lexicon<Family>();
+  const aliases = new Lexicon<Family>();
   const nameWords = new Lexicon<Family>();
-  const addName = (words: string[], family: Family): void => {
-    names.add(words.join(''), family);
+  const addName = (whole: Lexicon<Family>, words: string[], family: Family): void => {
+    whole.add(words.join(''), family);
     words.forEach((word) => nameWords.add(word, family));
   };
-  forEachFolded(families, (family) => family.name, addName);
+  forEachFolded(
+    families,
+    (family) => family.name,
+    (words, family) => addName(names, words, family),
+  );
   forEachFolded(
     families.flatMap((family) => family.aliases?.map((alias) => ({ alias, family })) ?? []),
     ({ alias }) => alias,
-    (words, { family }) => addName(words, family),
+    (words, { family }) => addName(aliases, words, family),
   );
 
   const designerWords = new Lexicon<string>();
@@ -60,5 +58,14 @@ export function buildIndex(manifest: CatalogManifest): SearchIndex {
     (words, substitute) => substitutes.add(words.join(''), substitute),
   );
 
-  return { manifest, families, names, nameWords, designerWords, substitutes, terms: indexTerms(manifest) };
+  return {
+    manifest,
+    families,
+    names,
+    aliases,
+    nameWords,
+    designerWords,
+    substitutes,
+    terms: indexTerms(manifest),
+  };
 }

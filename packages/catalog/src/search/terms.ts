@@ -1,8 +1,7 @@
 import { scriptNameKey } from '../catalog-text';
 import { normalizeLanguage } from '../language-tags';
-import type { CatalogManifest, Family } from '../manifest';
-import { writesLanguage } from '../user-languages';
-import { foldAll, foldLetters } from './fold';
+import type { CatalogManifest } from '../manifest';
+import { foldLetters, forEachFolded } from './fold';
 import { Lexicon } from './lexicon';
 import { VOCABULARIES } from './vocabulary';
 
@@ -44,9 +43,12 @@ function addManifestTexts(terms: Lexicon<Term>, { texts, shelves }: CatalogManif
   ];
   for (const [locale, textsByKey] of Object.entries(texts)) {
     const wordLanguage = normalizeLanguage(locale);
-    const titles = foldAll(named.map(({ key }) => textsByKey[key] ?? ''));
-    named.forEach(({ kind, id }, i) =>
-      terms.add(titles[i]?.replaceAll(' ', '') ?? '', { kind, id, wordLanguage }),
+    // Most rare scripts have only their English name.
+    const own = named.filter(({ key }) => locale === 'en' || textsByKey[key] !== texts.en?.[key]);
+    forEachFolded(
+      own,
+      ({ key }) => textsByKey[key] ?? '',
+      (words, { kind, id }) => terms.add(words.join(''), { kind, id, wordLanguage }),
     );
   }
 }
@@ -57,24 +59,4 @@ export function indexTerms(manifest: CatalogManifest): Lexicon<Term> {
   addVocabularies(terms);
   addManifestTexts(terms, manifest);
   return terms;
-}
-
-export function fitsTerm({ kind, id }: Term, measuredLanguages: string[]): (family: Family) => boolean {
-  switch (kind) {
-    case 'filler':
-      return () => true;
-    case 'style':
-      if (id === 'italic') return (family) => family.styles.some((style) => style.italic);
-      if (id === 'thin') return (family) => family.styles.some((style) => style.weight <= 300);
-      return (family) => family.styleTags.includes(id);
-    case 'shelf':
-      return (family) => family.shelves.includes(id);
-    case 'script':
-      return (family) => family.scripts.includes(id);
-    case 'language': {
-      const languages = id === 'zh' ? ['zh-Hans', 'zh-Hant'] : [id];
-      const tests = languages.map((language) => writesLanguage(language, measuredLanguages));
-      return (family) => tests.some((writes) => writes(family));
-    }
-  }
 }

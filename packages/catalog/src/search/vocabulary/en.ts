@@ -4,10 +4,11 @@ export const en: Vocabulary = {
   filler:
     'font, fonts, typeface, typefaces, typography, lettering, letters, alphabet, family, style, styles, text, ' +
     'free, download, google fonts, ttf, otf, regular, medium, normal, variable, best, good, nice, cool, popular, all, ' +
+    '100, 200, 300, 400, 500, 600, 700, 800, 900, ' +
     'a, an, and, by, for, in, of, the, to, with, like, similar, alternative, alternatives, looking, language, support',
   styles: {
     serif: 'serif, serifs, serifed, antiqua, roman, newspaper, editorial, mincho, myeongjo',
-    sans: 'sans, sans serif, sans serifs, san serif, non serif, no serif, without serifs, clean, simple, minimal, minimalist, modern',
+    sans: 'sans, sans serif, sans serifs, san serif, non serif, no serif, without serifs, clean, simple, minimal, minimalist, modern, professional, business',
     script: 'script, scripts, cursive, joined up, connected, flowing, signature, swash, swirly, curly',
     code: 'code, terminal, console, developer, programmer',
     display: 'display, decorative, headline, headlines, heading, headings, title, titles, logo, logos',
@@ -30,18 +31,18 @@ export const en: Vocabulary = {
     brush: 'brush, brushed, brush pen, paintbrush, painted, graffiti',
     blackletter: 'blackletter, gothic, goth, fraktur, old english, tattoo',
     medieval: 'medieval, uncial, celtic, fantasy, viking',
-    pixel: 'pixel, pixels, pixelated, pixel art, bitmap, 8 bit, arcade, game, gaming, video game',
+    pixel: 'pixel, pixels, pixelated, pixel art, bitmap, minecraft, 8 bit, arcade, game, gaming, video game',
     stencil: 'stencil, stencils, military, army',
     typewriter: 'typewriter, typewritten',
     distressed: 'distressed, grunge, grungy, rough, worn, textured',
     inline: 'inline, outline, outlined, hollow, neon',
     'art-deco': 'art deco, deco, gatsby, 1920s, 20s',
     western: 'western, wild west, cowboy, wood type, circus',
-    futuristic: 'futuristic, future, sci fi, science fiction, techno, tech, cyber, cyberpunk, digital',
+    futuristic: 'futuristic, future, sci fi, science fiction, techno, tech, cyber, cyberpunk, digital, y2k',
     vintage: 'vintage, retro, old, old fashioned, old school, antique, groovy, 50s, 60s, 70s, 80s',
     playful:
-      'playful, fun, funny, funky, quirky, whimsical, comic, comics, cartoon, kids, children, childrens, childish, party, birthday',
-    cute: 'cute, kawaii, sweet, girly, baby',
+      'playful, fun, funny, funky, quirky, whimsical, comic, comics, comic book, cartoon, kids, children, childrens, childish, party, birthday',
+    cute: 'cute, kawaii, sweet, girly, baby, baby shower',
     elegant: 'elegant, fancy, luxury, classy, stylish, sophisticated, beautiful, pretty, aesthetic, feminine',
     spooky: 'spooky, scary, creepy, horror, haunted, zombie, blood, dripping',
     school: 'school, teacher, teachers, classroom, tracing, learn to write',
