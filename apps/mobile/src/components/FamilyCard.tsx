@@ -66,7 +66,7 @@ export function FamilyCard({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 12, paddingBottom: 16 },
-  caption: { marginTop: 'auto', paddingTop: 8, marginEnd: TOUCH_TARGET - 12 },
+  content: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16 },
+  caption: { marginTop: 'auto', paddingTop: 4, marginEnd: TOUCH_TARGET - 12 },
   control: { position: 'absolute', end: 4, bottom: 4 },
 });

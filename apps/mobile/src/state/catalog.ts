@@ -38,8 +38,7 @@ export const catalogSlice = createSlice({
   },
 });
 
-export const { catalogReceived } = catalogSlice.actions;
-const { refreshStarted, refreshEnded } = catalogSlice.actions;
+export const { catalogReceived, refreshStarted, refreshEnded } = catalogSlice.actions;
 
 const fetchCatalog =
   (): AppThunk<Promise<void>> =>

@@ -1,11 +1,13 @@
 import { catalogChanged, installSucceeded } from '@letterloft/installer';
 import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
 import { analyticsEventOf } from './analytics';
-import { catalogReceived, refreshCatalog } from './catalog';
+import { catalogReceived, refreshCatalog, refreshEnded } from './catalog';
 import { guideOpened } from './notices';
 import type { Ports } from './ports';
 import { PREFS_KEY, storedPrefs, usageExplained } from './prefs';
 import type { AppDispatch, RootState } from './store';
+
+const REFRESH_RETRY_MS = 30_000;
 
 /** What follows from an event, besides the change of state. */
 export function createReactions(ports: Ports): Middleware {
@@ -19,6 +21,17 @@ export function createReactions(ports: Ports): Middleware {
   startListening({
     predicate: (_, state, previous) => state.environment.online && !previous.environment.online,
     effect: (_, { dispatch }) => dispatch(refreshCatalog()),
+  });
+
+  // Signing in to a Wi-Fi network, or a host coming back, changes nothing that the system reports.
+  startListening({
+    actionCreator: refreshEnded,
+    effect: async ({ payload: fault }, { cancelActiveListeners, delay, dispatch, getState }) => {
+      cancelActiveListeners();
+      if (fault !== 'unreachable') return;
+      await delay(REFRESH_RETRY_MS);
+      if (getState().environment.online) await dispatch(refreshCatalog());
+    },
   });
 
   startListening({

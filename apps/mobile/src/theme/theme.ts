@@ -10,6 +10,7 @@ const LIGHT = {
   accentTint: '#fbe9e0',
   onAccent: '#ffffff',
   installed: '#2f6b45',
+  switchThumb: '#f5f0e8',
   scrim: '#1c191773',
 };
 
@@ -26,6 +27,7 @@ const DARK: Colors = {
   accentTint: '#3a241a',
   onAccent: '#151311',
   installed: '#7fcb9b',
+  switchThumb: '#f5f0e8',
   scrim: '#000000a6',
 };
 

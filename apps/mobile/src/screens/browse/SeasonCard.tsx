@@ -75,5 +75,11 @@ const styles = StyleSheet.create({
   heading: { padding: MARGIN },
   topLine: { flexDirection: 'row', alignItems: 'center' },
   until: { flex: 1, fontWeight: '600' },
-  tile: { width: TILE_WIDTH, paddingHorizontal: GAP, paddingVertical: 8, borderRadius: CONTROL_RADIUS },
+  tile: {
+    width: TILE_WIDTH,
+    paddingHorizontal: GAP,
+    paddingTop: 4,
+    paddingBottom: 8,
+    borderRadius: CONTROL_RADIUS,
+  },
 });

@@ -110,7 +110,7 @@ export const InstalledCard = memo(function InstalledCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: MARGIN, paddingBottom: 4 },
-  family: { flexGrow: 1, gap: 8, paddingTop: 12 },
+  family: { flexGrow: 1, gap: 4, paddingTop: 8 },
   footer: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

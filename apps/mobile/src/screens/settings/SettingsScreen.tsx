@@ -54,8 +54,8 @@ function AnalyticsSetting(): ReactElement {
           value={enabled}
           onValueChange={setEnabled}
           trackColor={{ true: colors.accent, false: colors.muted }}
-          thumbColor={colors.card}
-          {...{ activeThumbColor: colors.card }}
+          thumbColor={colors.switchThumb}
+          {...{ activeThumbColor: colors.switchThumb }}
         />
       </View>
     </RowGroup>

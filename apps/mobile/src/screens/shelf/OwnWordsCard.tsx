@@ -23,7 +23,7 @@ import { useWords } from '../../i18n/format';
 import { useTheme } from '../../theme/theme';
 import { CatalogCard, type CatalogCardProps } from '../cards/CatalogCard';
 
-const SLOT = SLOTS.ownWords;
+const SLOT = SLOTS.name;
 const SMALLEST_LETTER_HEIGHT = 10;
 
 /** The words are shared with Try it, where they may have several lines. */
