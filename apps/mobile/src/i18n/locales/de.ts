@@ -119,7 +119,7 @@ export const de: Translation = {
   status: {
     queued: 'Wartet',
     paused: 'Pausiert bei {{percent}}',
-    inSettings: 'In Einstellungen abschließen',
+    inSettings: 'Weiter in Einstellungen',
     builtIn: 'Schon auf diesem Gerät',
     update: 'Aktualisieren',
     updateNamed: '{{name}} aktualisieren',

@@ -49,7 +49,7 @@ export const ru: Translation = {
     gone: 'Этого больше нет в каталоге',
   },
   search: {
-    field: 'Название, стиль или повод',
+    field: 'Название, стиль, повод',
     recent: 'Недавние запросы',
     clearRecent: 'Очистить',
     byStyle: 'Поиск по стилю',

@@ -121,7 +121,7 @@ export const uk: Translation = {
   status: {
     queued: 'Очікування',
     paused: 'Пауза на {{percent}}',
-    inSettings: 'Завершити в Параметрах',
+    inSettings: 'Далі в Параметрах',
     builtIn: 'Уже є на пристрої',
     update: 'Оновити',
     updateNamed: 'Оновити {{name}}',
@@ -180,7 +180,7 @@ export const uk: Translation = {
     stepReturn: 'Поверніться до Letterloft.',
     stopWaiting: 'Більше не чекати',
     removeTitle: 'Видалення через Параметри',
-    removeStepOpen: 'Відкрийте Параметри > Загальні > VPN і керування пристроєм.',
+    removeStepOpen: 'Відкрийте Параметри > Загальні > VPN і керування пристроями.',
     removeStepDelete: 'Торкніть {{name}}, а потім «Видалити профіль».',
   },
   settings: {
