@@ -1,4 +1,4 @@
-import { INTERFACE_LANGUAGES, MANIFEST_FORMAT } from '@letterloft/catalog';
+import { INTERFACE_LANGUAGES } from '@letterloft/catalog';
 import { IOSConfig } from 'expo/config-plugins';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -6,6 +6,7 @@ import { parse } from 'plist';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createPackRoute } from '../../apps/mobile/src/adapters/routes/pack-route';
 import { jost, newerJost, spaceMono, type RealFamily } from '../../apps/mobile/test/real-families';
+import { sampleManifest } from '../../packages/catalog/test/sample-manifest';
 import { CATALOG_URL, copyApp } from './app-copy';
 
 const app = copyApp();
@@ -21,18 +22,7 @@ function publish(families: RealFamily[]) {
     fs.mkdirSync(path.dirname(path.join(dir, url)), { recursive: true });
     fs.writeFileSync(path.join(dir, url), bytes);
   }
-  const manifest = {
-    formatVersion: MANIFEST_FORMAT,
-    version: '1',
-    generatedAt: new Date().toISOString(),
-    families: families.map(({ family }) => family),
-    shelves: [],
-    licenses: [],
-    measuredLanguages: [],
-    samples: {},
-    texts: {},
-    substitutes: [],
-  };
+  const manifest = sampleManifest({ families: families.map(({ family }) => family) });
   fs.writeFileSync(path.join(dir, 'manifest.json'), JSON.stringify(manifest));
   return dir;
 }

@@ -2,6 +2,7 @@ import type { Family } from '@letterloft/catalog';
 import { releaseOf } from '@letterloft/installer';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { sampleFamily } from '../../../packages/catalog/test/sample-manifest';
 import { sha256Of } from '../../../packages/installer/test/fakes/sample-releases';
 
 const { resolve } = createRequire(import.meta.url);
@@ -50,28 +51,8 @@ function realFamily(name: string, version: 'v1' | 'v2' = 'v1') {
     };
   });
 
-  const family: Family = {
-    id,
-    name,
-    version,
-    styles,
-    assetsUrl,
-    totalBytes: styles.reduce((sum, style) => sum + style.fileBytes, 0),
-    designer: '',
-    licenseId: 'OFL-1.1',
-    categories: [],
-    styleTags: [],
-    scripts: ['Latn'],
-    languages: ['en'],
-    shelves: [],
-    popularity: 0,
-    pairsWith: [],
-    similarTo: [],
-    previewImageUrl: `${assetsUrl}name.svg`,
-    previewBox: [1, 1, 1],
-    imageFormat: 'svg',
-    lines: {},
-  };
+  const totalBytes = styles.reduce((sum, style) => sum + style.fileBytes, 0);
+  const family: Family = sampleFamily(id, { name, version, styles, assetsUrl, totalBytes });
   const names = styles.map((style) => style.postscriptName).sort();
   const fonts = styles.map((style) => files.get(style.fileUrl) as Uint8Array);
   return { family, release: releaseOf(family), files, fonts, fontPaths, names };

@@ -40,6 +40,17 @@ test("leaves alone a file of the user's that has the licence's name, or has take
   expect(await phone.shared.readText('Fonts/jost-license.txt')).toBe('mine');
 });
 
+test("does not claim the user's own copy of a font that was deleted earlier", async () => {
+  await save();
+  const bold = await phone.shared.readBytes('Fonts/Jost-Bold.ttf');
+  await phone.shared.remove('Fonts/Jost-Bold.ttf');
+  expect(await list()).toHaveLength(2);
+
+  await phone.shared.write('Fonts/Jost-Bold.ttf', bold);
+  await remove();
+  expect(await phone.fileNames()).toEqual(['Jost-Bold.ttf']);
+});
+
 test('leaves nothing when the disk is full', async () => {
   phone.native.faults.outOfSpace = true;
   expect(await save()).toEqual({ kind: 'storage' });

@@ -20,6 +20,7 @@ const savedFamilySchema = v.object({
 
 type SavedFile = v.InferOutput<typeof savedFileSchema>;
 type SavedFamily = v.InferOutput<typeof savedFamilySchema>;
+type PresentFile = SavedFile & { uri: string };
 
 export interface NewFile extends Omit<SavedFile, 'uri'> {
   read(): Promise<Uint8Array<ArrayBuffer>>;
@@ -49,9 +50,7 @@ export function createSavedFamilies({ native, storage, sha256 }: SavedFamiliesPa
   const ledger = createLedger(storage, 'saved-families', savedFamilySchema);
 
   /** Lists the folder once. Returns how to narrow a family's files to those in it. */
-  async function lookInto(
-    folderUri: string,
-  ): Promise<(family: SavedFamily) => (SavedFile & { uri: string })[]> {
+  async function lookInto(folderUri: string): Promise<(family: SavedFamily) => PresentFile[]> {
     const listing = await native.listFiles(folderUri);
     const uris = new Set(listing.map((file) => file.uri));
     return (family) =>
@@ -62,13 +61,15 @@ export function createSavedFamilies({ native, storage, sha256 }: SavedFamiliesPa
   }
 
   /** The user may have put a file of their own in the place of ours, so the content decides. */
-  async function isOurs(family: SavedFamily, file: SavedFile & { uri: string }): Promise<boolean> {
+  async function isOurs(family: SavedFamily, file: PresentFile): Promise<boolean> {
     if (family.finished) return (await sha256(await native.readFile(file.uri))) === file.sha256;
     const writingHadBegun = family.files.every(({ uri }) => uri);
     return writingHadBegun || (await native.readFile(file.uri)).length === 0;
   }
 
-  async function discard(folderUri: string, family: SavedFamily, kept: SavedFile[] = []): Promise<void> {
+  /** Deletes and forgets all but the `spared` files, and those too if no font is among them. */
+  async function discard(folderUri: string, family: SavedFamily, spared: SavedFile[] = []): Promise<void> {
+    const kept = namesOf(spared).length > 0 ? spared : [];
     for (const file of (await lookInto(folderUri))(family)) {
       const stays = kept.some(({ uri }) => uri === file.uri);
       if (!stays && (await isOurs(family, file))) await native.deleteFile(file.uri);
@@ -84,10 +85,10 @@ export function createSavedFamilies({ native, storage, sha256 }: SavedFamiliesPa
       const presentOf = await lookInto(folderUri);
       const names: string[] = [];
       for (const family of await ledger.all()) {
-        const present = presentOf(family);
-        const onlyLicenseIsLeft = present.length > 0 && namesOf(present).length === 0;
-        if (!family.finished || onlyLicenseIsLeft) await discard(folderUri, family);
-        else names.push(...namesOf(present));
+        const sound = family.finished ? presentOf(family) : [];
+        // A file that has gone is forgotten, so that the next one of its name is not taken for ours.
+        if (sound.length < family.files.length) await discard(folderUri, family, sound);
+        names.push(...namesOf(sound));
       }
       return names;
     },
@@ -116,7 +117,7 @@ export function createSavedFamilies({ native, storage, sha256 }: SavedFamiliesPa
       for (const family of await ledger.all()) {
         if (!family.files.some(goes)) continue;
         const rest = presentOf(family).filter((file) => !goes(file));
-        await discard(folderUri, family, namesOf(rest).length > 0 ? rest : []);
+        await discard(folderUri, family, rest);
       }
     },
   };
