@@ -426,6 +426,11 @@ export const STARTER_LABELS: FamilyLabels = {
       '/Expressive/Playful': 90,
     },
   },
+  'Rubik Wet Paint': {
+    popularity: 22,
+    designer: 'NaN, Luke Prowse',
+    tags: { '/Seasonal/Halloween': 90, '/Theme/Distressed': 70 },
+  },
   Butcherman: {
     popularity: 20,
     designer: 'Typomondo',
