@@ -51,4 +51,5 @@ export const backToSchool: ShelfDefinition = {
       ],
     },
   ],
+  exclude: ['B612'],
 };

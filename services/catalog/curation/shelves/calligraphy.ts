@@ -30,7 +30,8 @@ export const calligraphy: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Pinyon Script', 'Tangerine', 'Italianno', 'Monsieur La Doulaise', 'Imperial Script', 'Great Vibes',
-        'Luxurious Script', 'Mea Culpa', 'Petit Formal Script', 'Miama',
+        'Luxurious Script', 'Mea Culpa', 'Petit Formal Script', 'Allura', 'MonteCarlo', 'Corinthia',
+        'Herr Von Muellerhoff', 'Beau Rivage', 'Gwendolyn', 'Miama',
       ],
       fill: ({ tag }) => tag('/Script/Formal') >= 60,
     },
@@ -40,7 +41,7 @@ export const calligraphy: ShelfDefinition = {
       picks: [
         'Kaushan Script', 'Alex Brush', 'Water Brush', 'Mr Dafoe', 'Yellowtail', 'Kolker Brush', 'Smooch',
         'Comforter', 'Arizonia', 'Condiment', 'Hurricane', 'Caramel', 'Praise', 'Cherish', 'Vujahday Script',
-        'Comforter Brush',
+        'Comforter Brush', 'Petemoss',
       ],
     },
     {
@@ -64,7 +65,7 @@ export const calligraphy: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Fondamento', 'Eagle Lake', 'Uncial Antiqua', 'Felipa', 'Lugrasimo', 'Kings', 'Amita', 'Romanesco',
-        'Quintessential', 'Charm',
+        'Quintessential', 'Charm', 'Solitreo', 'Jim Nightshade',
       ],
     },
     {
@@ -76,5 +77,9 @@ export const calligraphy: ShelfDefinition = {
       ],
     },
   ],
-  exclude: ['Bodoni Moda', 'Bodoni Moda SC', 'Almendra Display', 'Grenze', 'Cookie', 'Playball'],
+  // prettier-ignore
+  exclude: [
+    'Almendra Display', 'Bodoni Moda', 'Bodoni Moda SC', 'Cookie', 'Dynalight', 'Engagement', 'Grenze',
+    'New Rocker', 'Playball', 'Texturina',
+  ],
 };

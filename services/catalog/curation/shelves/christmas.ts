@@ -48,5 +48,5 @@ export const christmas: ShelfDefinition = {
       ],
     },
   ],
-  exclude: ['Asset', 'Happy Monkey', 'Shantell Sans'],
+  exclude: ['Asset', 'Happy Monkey', 'Limelight', 'Shantell Sans'],
 };

@@ -29,5 +29,9 @@ export const coding: ShelfDefinition = {
       fill: isFitForCode,
     },
   ],
-  exclude: ['Major Mono Display', 'Monofett', 'Nova Mono', 'Syne Mono', 'Xanh Mono', 'VT323'],
+  // prettier-ignore
+  exclude: [
+    'Fragment Mono SC', 'Major Mono Display', 'Monofett', 'Nova Mono', 'Syne Mono', 'Thabit', 'VT323',
+    'Xanh Mono',
+  ],
 };

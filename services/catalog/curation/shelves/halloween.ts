@@ -25,7 +25,7 @@ export const halloween: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Creepster', 'Butcherman', 'Nosifer', 'Eater', 'Rubik Wet Paint', 'Metal Mania', 'Frijole', 'Lacquer',
-        'Road Rage', 'Vampiro One', 'Trade Winds',
+        'Road Rage', 'Vampiro One', 'Trade Winds', 'East Sea Dokdo',
       ],
       fill: ({ tag }) => tag('/Seasonal/Halloween') >= 75 && tag('/Theme/Distressed') >= 50,
     },
@@ -35,7 +35,6 @@ export const halloween: ShelfDefinition = {
       picks: [
         'UnifrakturMaguntia', 'Pirata One', 'Grenze Gotisch', 'IM Fell English SC', 'Special Elite',
         'Astloch', 'MedievalSharp', 'Almendra SC', 'Sancreek', 'Ruslan Display', 'Blaka', 'New Rocker',
-        'Jim Nightshade',
       ],
     },
     {
@@ -50,7 +49,7 @@ export const halloween: ShelfDefinition = {
   ],
   // prettier-ignore
   exclude: [
-    'WindSong', 'Shadows Into Light', 'Shadows Into Light Two', 'Meddon', 'Single Day', 'Tillana', 'Bangers',
-    'Purple Purse',
+    'Bangers', 'Ceviche One', 'Meddon', 'Purple Purse', 'Rubik Gemstones', 'Shadows Into Light',
+    'Shadows Into Light Two', 'Single Day', 'Tillana', 'WindSong',
   ],
 };

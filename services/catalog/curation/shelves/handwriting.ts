@@ -41,7 +41,7 @@ export const handwriting: ShelfDefinition = {
       picks: [
         'Caveat', 'Patrick Hand', 'Indie Flower', 'Kalam', 'Nothing You Could Do', 'Architects Daughter',
         'Reenie Beanie', 'Amatic SC', 'Mynerve', 'Neucha', 'Nanum Pen Script', 'Yomogi', 'Itim', 'Delius',
-        'Dekko',
+        'Dekko', 'Gloria Hallelujah', 'Handlee', 'Klee One', 'Iansui',
       ],
       fill: (family) => isPersonalHand(family) && family.shape.weight < 0.15 && family.shape.slant < 15,
     },
@@ -50,8 +50,8 @@ export const handwriting: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Homemade Apple', 'Dancing Script', 'Bad Script', 'La Belle Aurore', 'Sacramento', 'Marck Script',
-        'Cedarville Cursive', 'Aref Ruqaa', 'Zeyada', 'Dawning of a New Day', 'Kristi', 'Beth Ellen',
-        'Solitreo', 'Vibur',
+        'Cedarville Cursive', 'Zeyada', 'Dawning of a New Day', 'Kristi', 'Beth Ellen', 'Solitreo', 'Vibur',
+        'Square Peg', 'Allison', 'Whisper', 'Montez', 'Aref Ruqaa', 'Zhi Mang Xing',
       ],
       fill: (family) => isPersonalHand(family) && family.shape.weight < 0.15,
     },
@@ -60,19 +60,26 @@ export const handwriting: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Permanent Marker', 'Caveat Brush', 'Gochi Hand', 'Rock Salt', 'Yusei Magic', 'Sedgwick Ave',
-        'Mansalva', 'Marhey', 'Gveret Levin', 'Walter Turncoat', 'Delicious Handrawn',
+        'Mansalva', 'Marhey', 'Gveret Levin', 'Walter Turncoat', 'Delicious Handrawn', 'Sedgwick Ave Display',
+        'Nerko One', 'LXGW Marker Gothic',
       ],
       fill: isPersonalHand,
     },
     {
       id: 'school',
-      picks: ['Schoolbell', 'Playwrite US Trad', 'Edu SA Beginner', 'Borel', 'Playwrite GB S', 'Coming Soon'],
-      fill: ({ tag }) => tag('/Purpose/Learn To Write') >= 50,
+      // prettier-ignore
+      picks: [
+        'Schoolbell', 'Playwrite US Trad', 'Edu SA Beginner', 'Borel', 'Playwrite GB S', 'Coming Soon',
+        'Briem Hand',
+      ],
+      // Ruled, dotted and arrowed versions are for tracing, not for writing with.
+      fill: ({ tag, name }) => tag('/Purpose/Learn To Write') >= 50 && !/ (Guides|Dots|Arrows)$/.test(name),
     },
   ],
   // prettier-ignore
   exclude: [
-    'Bonbon', 'Butterfly Kids', 'Fondamento', 'Leckerli One', 'Mr Dafoe', 'Mrs Sheppards', 'Yellowtail',
-    'Devonshire', 'Merienda', 'Ingrid Darling', 'Rancho',
+    'Bonbon', 'Butterfly Kids', 'Devonshire', 'Fondamento', 'Ingrid Darling', 'Inspiration', 'Leckerli One',
+    'Liu Jian Mao Cao', 'Ma Shan Zheng', 'Merienda', 'Mr Dafoe', 'Mrs Sheppards', 'Rancho', 'Twinkle Star',
+    'Yellowtail',
   ],
 };

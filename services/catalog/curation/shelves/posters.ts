@@ -1,12 +1,16 @@
+import type { StyleTag } from '@letterloft/catalog';
 import type { ShelfDefinition } from '../../src/shelves/definition';
 import type { Rule } from '../../src/shelves/rule';
 
-const isHeadline: Rule = ({ tag, categories, shape }) =>
-  categories.includes('display') &&
-  shape.weight >= 0.17 &&
-  !tag('/Theme/Pixel') &&
-  tag('/Theme/Distressed') < 50 &&
-  tag('/Theme/Blackletter') < 50;
+const COSTUME_STYLES: StyleTag[] = ['pixel', 'distressed', 'blackletter', 'medieval', 'spooky'];
+
+const isUnthemed: Rule = ({ styleTags }) => !styleTags.some((style) => COSTUME_STYLES.includes(style));
+
+const isHeadline: Rule = (family) =>
+  isUnthemed(family) && family.categories.includes('display') && family.shape.weight >= 0.17;
+
+const isNarrowSans: Rule = ({ shape, styleTags }) =>
+  shape.width < 0.6 && shape.weight >= 0.11 && styleTags.includes('sans');
 
 const isRetro: Rule = ({ tag }) =>
   Math.max(
@@ -48,7 +52,7 @@ export const posters: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Alfa Slab One', 'Archivo Black', 'Dela Gothic One', 'Abril Fatface', 'Bowlby One', 'Black Ops One',
-        'Ultra', 'Rubik Mono One', 'Black Han Sans', 'Lalezar', 'Suez One', 'Rozha One',
+        'Ultra', 'Rubik Mono One', 'Black Han Sans', 'Lalezar', 'Suez One', 'Rozha One', 'Tilt Warp', 'Bevan',
       ],
       fill: (family) =>
         isHeadline(family) && family.shape.weight >= 0.22 && !isRetro(family) && !isPlayful(family),
@@ -58,16 +62,16 @@ export const posters: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Bebas Neue', 'Anton', 'Oswald', 'Staatliches', 'Fjalla One', 'Big Shoulders', 'Six Caps', 'Teko',
-        'Karantina',
+        'Karantina', 'Squada One',
       ],
-      fill: ({ shape, styleTags }) => shape.width < 0.6 && shape.weight >= 0.11 && styleTags.includes('sans'),
+      fill: (family) => isUnthemed(family) && isNarrowSans(family),
     },
     {
       id: 'retro',
       // prettier-ignore
       picks: [
         'Monoton', 'Shrikhand', 'Lobster', 'Rye', 'Bungee Shade', 'Righteous', 'Caprasimo', 'Pacifico',
-        'Fascinate Inline', 'Press Start 2P', 'Vast Shadow', 'Oleo Script',
+        'Fascinate Inline', 'Press Start 2P', 'Vast Shadow', 'Oleo Script', 'Sonsie One',
       ],
       fill: (family) => isHeadline(family) && isRetro(family) && !isPlayful(family),
     },
@@ -76,10 +80,15 @@ export const posters: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Luckiest Guy', 'Bungee Spice', 'Chewy', 'Titan One', 'Cherry Bomb One', 'Modak', 'Rubik Bubbles',
-        'DynaPuff', 'Nabla', 'ZCOOL KuaiLe', 'Jua', 'Marhey',
+        'DynaPuff', 'Nabla', 'ZCOOL KuaiLe', 'Jua', 'Marhey', 'Boogaloo',
       ],
       fill: (family) => isHeadline(family) && isPlayful(family),
     },
   ],
-  exclude: [],
+  // prettier-ignore
+  exclude: [
+    'Badeen Display', 'Belanosima', 'Boldonse', 'Bungee Color', 'Caesar Dressing', 'Creepster Caps', 'Foldit',
+    'Frijole', 'Geostar Fill', 'Katibeh', 'Nosifer Caps', 'Rationale', 'Ravi Prakash', 'Revalia', 'Road Rage',
+    'Shojumaru',
+  ],
 };

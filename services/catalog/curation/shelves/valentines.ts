@@ -36,7 +36,7 @@ export const valentines: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Pacifico', 'Send Flowers', 'Emilys Candy', 'Meow Script', 'Elsie', 'Butterfly Kids', 'Sofia',
-        'Cherry Bomb One', 'Life Savers', 'Molle', 'Amatic SC', 'Itim', 'Jua',
+        'Cherry Bomb One', 'Life Savers', 'Molle', 'Amatic SC', 'Itim', 'Jua', 'Hachi Maru Pop',
       ],
     },
   ],

@@ -40,8 +40,9 @@ export const wedding: ShelfDefinition = {
       // prettier-ignore
       picks: [
         'Cormorant Garamond', 'Playfair Display', 'EB Garamond', 'Bodoni Moda', 'Gilda Display',
-        'Libre Baskerville', 'Marcellus', 'Lora', 'Italiana', 'Baskervville', 'Bellefair', 'Forum',
-        'Frank Ruhl Libre', 'Amiri', 'Sawarabi Mincho',
+        'Libre Baskerville', 'Marcellus', 'Lora', 'Baskervville', 'Bellefair', 'Forum', 'Sorts Mill Goudy',
+        'Italiana', 'Frank Ruhl Libre', 'Amiri', 'Sawarabi Mincho', 'Nanum Myeongjo', 'Noto Serif SC',
+        'Noto Serif TC',
       ],
       fill: ({ tag, shape, categories }) =>
         Math.max(tag('/Serif/Old Style Garalde'), tag('/Serif/Didone')) >= 70 &&
@@ -58,5 +59,9 @@ export const wedding: ShelfDefinition = {
       ],
     },
   ],
-  exclude: ['Jim Nightshade', 'Kings', 'Cherish', 'Petemoss'],
+  // prettier-ignore
+  exclude: [
+    'Amiri Quran', 'Cherish', 'Cormorant Unicase', 'Dynalight', 'Hedvig Letters Serif', 'Imbue',
+    'Jim Nightshade', 'Kings', 'Petemoss', 'Stoke',
+  ],
 };

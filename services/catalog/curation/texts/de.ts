@@ -46,7 +46,7 @@ export const de: Texts = {
     'love-letters': ['Liebesbriefe', 'Zarte Schriften mit Schwung'],
     sweet: ['Niedlich', 'Weich, rund und verschnörkelt'],
     'red-envelopes': ['Chinesisch und Koreanisch', 'Für Spruchbänder, Umschläge und Karten'],
-    tet: ['Tết', 'Schreibschriften mit allen vietnamesischen Akzenten'],
+    tet: ['Tet', 'Schreibschriften mit allen vietnamesischen Akzenten'],
     banners: ['Banner', 'Modernes Arabisch für Schilder und Posts'],
     reading: ['Erstes Lesen', 'Klare Formen zum Lesenlernen'],
     indian: ['Indische Schriften', 'Gute Wünsche in den Sprachen Indiens'],

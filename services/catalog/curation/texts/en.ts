@@ -46,7 +46,7 @@ export const en = {
     'love-letters': ['Love letters', 'Tender scripts with a flourish'],
     sweet: ['Sweet', 'Soft, round and curly'],
     'red-envelopes': ['Chinese and Korean', 'For couplets, envelopes and cards'],
-    tet: ['Tết', 'Scripts with every Vietnamese accent'],
+    tet: ['Tet', 'Scripts with every Vietnamese accent'],
     banners: ['Banners', 'Modern Arabic for signs and posts'],
     reading: ['First reading', 'Clear shapes for new readers'],
     indian: ['Indian scripts', 'Good wishes in the languages of India'],

@@ -46,7 +46,7 @@ export const es: Texts = {
     'love-letters': ['Cartas de amor', 'Letras tiernas con florituras'],
     sweet: ['Dulces', 'Suaves, redondas y rizadas'],
     'red-envelopes': ['Chino y coreano', 'Para pareados, sobres y tarjetas'],
-    tet: ['Tết', 'Caligráficas con todos los acentos vietnamitas'],
+    tet: ['Tet', 'Caligráficas con todos los acentos vietnamitas'],
     banners: ['Pancartas', 'Árabe moderno para letreros y publicaciones'],
     reading: ['Primeras lecturas', 'Formas claras para aprender a leer'],
     indian: ['Escrituras de la India', 'Buenos deseos en las lenguas de la India'],

@@ -46,7 +46,7 @@ export const id: Texts = {
     'love-letters': ['Surat cinta', 'Tulisan lembut berhias lengkung'],
     sweet: ['Manis', 'Lembut, bulat, dan ikal'],
     'red-envelopes': ['Tionghoa dan Korea', 'Untuk kuplet, angpau, dan kartu'],
-    tet: ['Tết', 'Tulisan dengan semua tanda aksen Vietnam'],
+    tet: ['Tet', 'Tulisan dengan semua tanda aksen Vietnam'],
     banners: ['Spanduk', 'Huruf Arab modern untuk papan dan unggahan'],
     reading: ['Belajar membaca', 'Bentuk jelas untuk pembaca pemula'],
     indian: ['Aksara India', 'Ucapan dalam bahasa-bahasa India'],

@@ -46,7 +46,7 @@ export const it: Texts = {
     'love-letters': ['Lettere d’amore', 'Teneri corsivi con svolazzi'],
     sweet: ['Dolci', 'Morbidi, tondi e a riccioli'],
     'red-envelopes': ['Cinese e coreano', 'Per distici, buste e biglietti'],
-    tet: ['Tết', 'Corsivi con tutti gli accenti vietnamiti'],
+    tet: ['Tet', 'Corsivi con tutti gli accenti vietnamiti'],
     banners: ['Striscioni', 'Arabo moderno per insegne e post'],
     reading: ['Prime letture', 'Forme chiare per chi impara a leggere'],
     indian: ['Scritture indiane', 'Auguri nelle lingue dell’India'],

@@ -46,7 +46,7 @@ export const nl: Texts = {
     'love-letters': ['Liefdesbrieven', 'Tedere schrijfletters met een krul'],
     sweet: ['Lief', 'Zacht, rond en krullerig'],
     'red-envelopes': ['Chinees en Koreaans', 'Voor spreuken, enveloppen en kaarten'],
-    tet: ['Tết', 'Schrijfletters met alle Vietnamese accenten'],
+    tet: ['Tet', 'Schrijfletters met alle Vietnamese accenten'],
     banners: ['Banners', 'Modern Arabisch voor borden en posts'],
     reading: ['Leren lezen', 'Heldere vormen voor beginnende lezers'],
     indian: ['Indiase schriften', 'Goede wensen in de talen van India'],

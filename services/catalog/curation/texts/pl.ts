@@ -46,7 +46,7 @@ export const pl: Texts = {
     'love-letters': ['Listy miłosne', 'Czułe pismo z zawijasami'],
     sweet: ['Urocze', 'Miękkie, okrągłe i zakręcone'],
     'red-envelopes': ['Chińskie i koreańskie', 'Na dwuwiersze, koperty i kartki'],
-    tet: ['Tết', 'Pismo ze wszystkimi wietnamskimi znakami'],
+    tet: ['Tet', 'Pismo ze wszystkimi wietnamskimi znakami'],
     banners: ['Banery', 'Nowoczesne pismo arabskie na szyldy i posty'],
     reading: ['Nauka czytania', 'Wyraźne kształty dla początkujących'],
     indian: ['Pisma indyjskie', 'Życzenia w językach Indii'],

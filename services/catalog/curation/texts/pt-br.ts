@@ -46,7 +46,7 @@ export const ptBR: Texts = {
     'love-letters': ['Cartas de amor', 'Letras delicadas com floreios'],
     sweet: ['Fofas', 'Suaves, redondas e encaracoladas'],
     'red-envelopes': ['Chinês e coreano', 'Para dísticos, envelopes e cartões'],
-    tet: ['Tết', 'Cursivas com todos os acentos do vietnamita'],
+    tet: ['Tet', 'Cursivas com todos os acentos do vietnamita'],
     banners: ['Faixas', 'Árabe moderno para placas e posts'],
     reading: ['Primeiras leituras', 'Formas claras para quem aprende a ler'],
     indian: ['Escritas indianas', 'Bons votos nas línguas da Índia'],

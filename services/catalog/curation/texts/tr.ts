@@ -46,7 +46,7 @@ export const tr: Texts = {
     'love-letters': ['Aşk mektupları', 'Kıvrımlı, duygulu yazılar'],
     sweet: ['Sevimli', 'Yumuşak, yuvarlak ve kıvrımlı'],
     'red-envelopes': ['Çince ve Korece', 'Beyitler, zarflar ve kartlar için'],
-    tet: ['Tết', 'Tüm Vietnamca işaretleri içeren yazılar'],
+    tet: ['Tet', 'Tüm Vietnamca işaretleri içeren yazılar'],
     banners: ['Pankartlar', 'Tabela ve paylaşımlar için modern Arapça'],
     reading: ['İlk okuma', 'Okumayı öğrenenler için net biçimler'],
     indian: ['Hint yazıları', 'Hindistan dillerinde iyi dilekler'],
