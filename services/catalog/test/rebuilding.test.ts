@@ -83,7 +83,8 @@ test('a changed licence gets new URLs but no new version', async () => {
 
 test('a file that went missing from the output is made again', async () => {
   const out = copyOfFirst();
-  rmSync(join(out, 'families/birch'), { recursive: true });
+  rmSync(join(out, 'previews'), { recursive: true });
+  rmSync(join(out, 'families'), { recursive: true });
   await rebuild(out);
   expect(hashesIn(out)).toEqual(hashesIn(first));
 });

@@ -1,5 +1,5 @@
 import { MANIFEST_FORMAT, regularStyle, type CatalogManifest, type Shelf } from '@letterloft/catalog';
-import { uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { SAMPLES } from '../../curation/samples';
 import { SUBSTITUTES } from '../../curation/substitutes';
 import type { CatalogFamily } from '../build-families';
@@ -21,7 +21,7 @@ async function shelfEntry(
   const images = await Promise.all(
     titles.map(async ({ language, text, familyIds }) => {
       const fontUrls = familyIds.flatMap((id) => regularFonts.get(id) ?? []);
-      const image = await workers.run('drawShelfTitle', { shelfId: shelf.id, language, text, fontUrls });
+      const image = await workers.run('drawShelfTitle', { language, text, fontUrls });
       return image ? [[language, image] as const] : [];
     }),
   );
@@ -54,7 +54,8 @@ export async function assembleManifest(
 
   const drawnLines = new Set(families.flatMap((family) => Object.keys(family.lines)));
   const content = {
-    families,
+    // Neighbours that are alike compress better.
+    families: sortBy(families, [({ styleTags }) => styleTags.join(), 'designer']),
     shelves,
     licenses: sharedLicenses(catalog.flatMap(({ planned }) => planned.license ?? [])),
     measuredLanguages: MEASURED_LANGUAGES,

@@ -62,7 +62,7 @@ export async function familyEntry(
 
   const inFolder = { assetsUrl: '', imageFormat };
   const nameFile = `name.${imageFormat}`;
-  const assetsUrl = files.addFolder(`families/${planned.id}`, {
+  const assetsUrl = files.addFamilyFolder({
     [nameFile]: nameImage.bytes,
     [detailsUrl(inFolder)]: Buffer.from(JSON.stringify(details)),
     [licenseFileUrl(inFolder)]: Buffer.from(licenseText(planned)),
@@ -71,8 +71,14 @@ export async function familyEntry(
     ),
   });
 
+  // The keys are in the order that compresses best.
   return {
-    ...pick(described, ['id', 'name']),
+    ...pick(described, ['name', 'id']),
+    assetsUrl,
+    previewImageUrl: assetsUrl + nameFile,
+    imageFormat,
+    previewBox: nameImage.box,
+    lines: mapValues(lines, ({ box }) => box),
     designer: planned.metadata.designer ?? regularStyle(planned.styles).font.designer,
     licenseId: planned.license?.open?.license.id ?? '',
     ...pick(described, ['categories', 'styleTags', 'scripts', 'languages']),
@@ -80,12 +86,7 @@ export async function familyEntry(
     popularity: described.popularity,
     pairsWith: placement.pairsWith ?? [],
     similarTo: placement.similarTo ?? [],
-    ...pick(built, ['styles', 'totalBytes', 'version']),
-    assetsUrl,
-    previewImageUrl: assetsUrl + nameFile,
-    imageFormat,
-    previewBox: nameImage.box,
-    lines: mapValues(lines, ({ box }) => box),
+    ...pick(built, ['styles', 'version', 'totalBytes']),
     ...(aliases.length > 0 && { aliases }),
     ...(described.kanaOnly && { kanaOnly: true }),
     ...(described.colorFont && { colorFont: true }),

@@ -10,12 +10,9 @@ import {
 import { globSync } from 'tinyglobby';
 import * as v from 'valibot';
 import { CatalogError } from '../catalog-error';
-import { writeAtomically } from './site-files';
+import { PUBLISHED_URL, writeAtomically } from './site-files';
 
 const MANIFEST = 'manifest.json';
-
-/** Only files with a content hash in their path are the build's own to delete. */
-const CONTENT_HASH = /[./][0-9a-f]{10}[./]/;
 
 function manifestTextIn(out: string): string {
   const path = join(out, MANIFEST);
@@ -72,8 +69,8 @@ export function publishManifest(out: string, manifest: CatalogManifest, urls: It
     ...families.flatMap((family) => urlsOf(family, out)),
     ...shelves.flatMap((shelf) => Object.values(shelf.titleImages).map(({ url }) => url)),
   ]);
-  for (const url of globSync('{families,shelves}/**', { cwd: out, followSymbolicLinks: false })) {
+  for (const url of globSync('**', { cwd: out, deep: 3, followSymbolicLinks: false })) {
     const isNamed = kept.has(url) || kept.has(`${posix.dirname(url)}/`);
-    if (CONTENT_HASH.test(url) && (!isNamed || url.endsWith('.tmp'))) removeWithEmptyParents(out, url);
+    if (PUBLISHED_URL.test(url) && (!isNamed || url.endsWith('.tmp'))) removeWithEmptyParents(out, url);
   }
 }

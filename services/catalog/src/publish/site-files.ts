@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import type { Artwork } from '@letterloft/catalog';
+import type { Drawing } from '../draw';
 import { shortHash } from '../hash';
 
 /** The size of each published file, by its URL. */
 export type FileSizes = Record<string, number>;
+
+/** Only such files are the build's own to delete. */
+export const PUBLISHED_URL = /^(fonts|previews|families)\/[0-9a-f]{12}[./]/;
 
 /** A reader, or a build that is killed, never sees half a file. */
 export function writeAtomically(path: string, content: string | Uint8Array): void {
@@ -29,14 +34,18 @@ export class SiteFiles {
   }
 
   /** Returns the file's URL. */
-  add(stem: string, extension: string, bytes: Uint8Array): string {
-    return this.write(`${stem}.${shortHash(bytes)}.${extension}`, bytes);
+  add(folder: 'fonts' | 'previews', extension: string, bytes: Uint8Array): string {
+    return this.write(`${folder}/${shortHash(bytes)}.${extension}`, bytes);
+  }
+
+  addImage({ bytes, box, format }: Drawing): Artwork {
+    return { url: this.add('previews', format, bytes), box };
   }
 
   /** For files that the app finds by name. Returns the URL of their folder, ending in a slash. */
-  addFolder(parent: string, files: Record<string, Uint8Array>): string {
+  addFamilyFolder(files: Record<string, Uint8Array>): string {
     const listing = Object.entries(files).map(([name, bytes]) => `${name} ${shortHash(bytes)}`);
-    const folder = `${parent}/${shortHash(listing.sort().join())}/`;
+    const folder = `families/${shortHash(listing.sort().join())}/`;
     for (const [name, bytes] of Object.entries(files)) this.write(folder + name, bytes);
     return folder;
   }

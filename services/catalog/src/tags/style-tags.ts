@@ -19,36 +19,54 @@ const tagged =
   (family: Evidence): boolean =>
     score(family, ...prefixes) >= least;
 
-/** One answer for both, so that no family is serif and sans at once. */
-function strokeOf(family: Evidence): 'serif' | 'sans' | undefined {
-  const stated = family.classes.find((name) => name.endsWith('serif'));
-  if (stated) return stated === 'sans-serif' ? 'sans' : 'serif';
-  const [sans, serif] = [score(family, '/Sans/'), score(family, '/Serif/', '/Slab/')];
-  if (family.categories.includes('handwriting') || Math.max(sans, serif) < 40) return undefined;
-  return serif > sans ? 'serif' : 'sans';
-}
-
 const isSymbols = (family: Evidence): boolean =>
   family.classes.includes('symbols') || family.scripts[0] === 'Zsym' || score(family, '/Special use/') >= 50;
 
 const isHandwriting = (family: Evidence): boolean =>
   family.classes.includes('handwriting') || score(family, '/Script/Handwritten') >= 50;
 
+/** Google's Informal also covers printed hands, which score high as Handwritten and are not called scripts. */
+function isScript(family: Evidence): boolean {
+  const looksCursive = family.shape.slant >= 15 || /\b(script|cursive)\b/i.test(family.name);
+  return (
+    score(family, '/Script/Formal') >= 40 ||
+    (isHandwriting(family) && looksCursive && !isSymbols(family)) ||
+    (score(family, '/Script/Informal', '/Script/Upright') >= 40 && score(family, '/Script/Handwritten') < 80)
+  );
+}
+
+/** One answer for both, so that no family is serif and sans at once. */
+function strokeOf(family: Evidence): 'serif' | 'sans' | undefined {
+  const isWritten = family.categories.includes('handwriting') || isScript(family);
+  const stated = (isWritten ? family.categories : family.classes).find((name) => name.endsWith('serif'));
+  if (stated) return stated === 'sans-serif' ? 'sans' : 'serif';
+  const [sans, serif] = [score(family, '/Sans/'), score(family, '/Serif/', '/Slab/')];
+  if (isWritten || Math.max(sans, serif) < 40) return undefined;
+  return serif > sans ? 'serif' : 'sans';
+}
+
 /** Width is compared only among Latin print, since joined hands and other scripts have their own norms. */
 const isLatinPrint = (family: Evidence): boolean =>
-  family.scripts.includes('Latn') && !isSymbols(family) && !isHandwriting(family);
+  family.scripts.includes('Latn') && !isSymbols(family) && !isHandwriting(family) && !isScript(family);
 
 function isFitForCode(family: Evidence): boolean {
-  const { shape, languages, categories, classes } = family;
-  const isPlain = !classes.includes('display') && score(family, '/Theme/') < 50;
-  const isLegible = shape.fixedPitch && shape.distinctConfusables && languages.includes('en');
-  return categories.includes('monospace') && isLegible && isPlain;
+  const { shape, classes, tagScores } = family;
+  const isThemed = Object.entries(tagScores).some(
+    ([tag, value]) => /^\/Theme\/(?!Techno)/.test(tag) && value >= 50,
+  );
+  return (
+    shape.fixedPitch &&
+    shape.distinctConfusables &&
+    isLatinPrint(family) &&
+    !classes.includes('display') &&
+    !isThemed
+  );
 }
 
 const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
   serif: (family) => strokeOf(family) === 'serif',
   sans: (family) => strokeOf(family) === 'sans',
-  script: tagged(40, '/Script/Formal', '/Script/Informal', '/Script/Upright Script'),
+  script: isScript,
   code: isFitForCode,
   display: ({ classes }) => classes.includes('display'),
   handwriting: isHandwriting,
@@ -60,12 +78,12 @@ const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
   humanist: tagged(50, '/Sans/Humanist'),
   grotesque: tagged(50, '/Sans/Grotesque', '/Sans/Neo Grotesque'),
   rounded: tagged(50, '/Sans/Rounded'),
-  condensed: (family) => isLatinPrint(family) && family.shape.width < 0.62,
-  wide: (family) => isLatinPrint(family) && family.shape.width > 1,
+  condensed: (family) => isLatinPrint(family) && family.shape.width < 0.64,
+  wide: (family) => isLatinPrint(family) && !family.shape.fixedPitch && family.shape.width > 0.98,
   bold: (family) => !isSymbols(family) && family.shape.weight > 0.24,
   formal: tagged(50, '/Script/Formal'),
   brush: tagged(50, '/Theme/Brush'),
-  blackletter: tagged(50, '/Theme/Blackletter'),
+  blackletter: (family) => score(family, '/Theme/Blackletter') > Math.max(50, score(family, '/Serif/')),
   medieval: tagged(50, '/Theme/Medieval'),
   pixel: tagged(50, '/Theme/Pixel'),
   stencil: tagged(50, '/Theme/Stencil'),

@@ -1,7 +1,7 @@
-import type { Artwork, Family, FamilyDetails, FontStyle } from '@letterloft/catalog';
-import { omit, pick, sumBy } from 'es-toolkit';
+import type { Family, FamilyDetails, FontStyle } from '@letterloft/catalog';
+import { omit, pick, sumBy, zip } from 'es-toolkit';
 import type { Measurements } from '../described-family';
-import { drawFamily, type Drawing, type DrawnFamily } from '../draw';
+import { drawFamily, type DrawnFamily } from '../draw';
 import { previewCopy } from '../fonts/preview-copy';
 import { extensionOf } from '../fonts/sfnt';
 import { sha256, shortHash } from '../hash';
@@ -33,40 +33,29 @@ function publishFamily(
   drawn: DrawnFamily,
   files: SiteFiles,
 ): BuiltFamily {
-  const add = (stem: string, extension: string, bytes: Uint8Array): string =>
-    files.add(`families/${familyId}/${stem}`, extension, bytes);
-  const addImage = (stem: string, { bytes, box, format }: Drawing): Artwork => ({
-    url: add(`previews/${stem}`, format, bytes),
-    box,
-  });
-
+  // The keys are in the order that compresses best.
   const styles = made.map(({ bytes, ...style }): FontStyle => ({
-    id: style.id,
     familyId,
-    ...pick(style, ['styleName', 'weight', 'italic', 'postscriptName', 'macPostscriptName']),
-    fileUrl: add(style.id, extensionOf(bytes), bytes),
-    sha256: sha256(bytes),
+    ...pick(style, ['id', 'postscriptName', 'macPostscriptName', 'styleName', 'weight', 'italic']),
     fileBytes: bytes.length,
+    sha256: sha256(bytes),
+    fileUrl: files.add('fonts', extensionOf(bytes), bytes),
   }));
-  const previews = made.flatMap(({ id, bytes }) => {
+  const previews = zip(made, drawn.styleRows).map(([{ bytes }, { styleId, image }]) => {
     const copy = previewCopy(bytes);
-    const font = {
-      previewFontUrl: add(`previews/${id}`, extensionOf(copy), copy),
+    return {
+      styleId,
+      image: files.addImage(image),
+      previewFontUrl: files.add('previews', extensionOf(copy), copy),
       previewFontBytes: copy.length,
     };
-    const rows = drawn.styleRows.filter((row) => row.styleId === id);
-    return rows.map(({ styleId, image }) => ({ styleId, image: addImage(id, image), ...font }));
   });
+  const hashes = styles.map((style) => style.sha256);
 
   return {
     styles,
     totalBytes: sumBy(styles, (style) => style.fileBytes),
-    version: shortHash(
-      styles
-        .map((style) => style.sha256)
-        .sort()
-        .join(),
-    ),
+    version: shortHash(hashes.sort().join()).slice(0, 8),
     measurements: omit(measured, ['ranges']),
     drawn: pick(drawn, ['imageFormat', 'name', 'lines']),
     details: {
@@ -75,7 +64,7 @@ function publishFamily(
       styles: previews,
       characterGrids: drawn.characterGrids.map((grid) => ({
         ...grid,
-        image: addImage(grid.script, grid.image),
+        image: files.addImage(grid.image),
       })),
     },
   };

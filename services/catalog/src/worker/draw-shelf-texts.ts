@@ -20,7 +20,6 @@ export async function drawPhrases(job: PhrasesJob, files: SiteFiles): Promise<Re
 }
 
 export interface TitleJob {
-  shelfId: string;
   language: string;
   text: string;
   fontUrls: string[];
@@ -30,9 +29,7 @@ export interface TitleJob {
 export async function drawShelfTitle(job: TitleJob, files: SiteFiles): Promise<Artwork | undefined> {
   for (const fontUrl of job.fontUrls) {
     const drawing = await drawTitle(files.read(fontUrl), job.text, job.language);
-    if (!drawing) continue;
-    const url = files.add(`shelves/${job.shelfId}/${job.language}`, drawing.format, drawing.bytes);
-    return { url, box: drawing.box };
+    if (drawing) return files.addImage(drawing);
   }
   return undefined;
 }
