@@ -23,6 +23,8 @@ export interface Shape {
   slant: number;
   /** The width of T's foot over that of its stem: about 1 for a sans, over 1.5 with serifs. */
   serif: number;
+  /** The share of the round letters' outline that is level or upright: about 0.2 for curves, 1 for pixels. */
+  squareness: number;
   fixedPitch: boolean;
   /** 0 and O can be told apart, and so can 1, l and I. */
   distinctConfusables: boolean;

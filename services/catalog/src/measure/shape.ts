@@ -10,6 +10,9 @@ import { median, quantile } from './sampling';
 /** No italic leans this far, so a flatter edge belongs to a serif or a bar. */
 const STEEPEST_SLANT = 55;
 
+/** In ems. A narrower gap is an inline or a scratch within one stroke. */
+const WIDEST_ENGRAVING = 0.04;
+
 const lengthOf = ([start, end]: [number, number]): number => end - start;
 
 /** The lean of most of the letters' upright edges, by length. */
@@ -29,7 +32,13 @@ function slantOf(stemmed: readonly Outline[]): number {
 /** The widths of the strokes that a level cut meets, `share` of the way up a letter. */
 function widthsAt(outline: Outline, share: number): number[] {
   const { bottom, top } = outline.bounds;
-  return inkAlong(outline, [0, bottom + (top - bottom) * share]).map(lengthOf);
+  const strokes: [number, number][] = [];
+  for (const span of inkAlong(outline, [0, bottom + (top - bottom) * share])) {
+    const last = strokes.at(-1);
+    if (last && span[0] - last[1] < WIDEST_ENGRAVING) last[1] = span[1];
+    else strokes.push(span);
+  }
+  return strokes.map(lengthOf);
 }
 
 /** These heights miss the serifs and the crossbars. */
@@ -51,6 +60,17 @@ function contrastOf(outline: Outline): number {
   return thick ? 1 - thin / thick : 0;
 }
 
+function squarenessOf(rounded: readonly Outline[]): number {
+  let [square, whole] = [0, 0];
+  for (const [from, to] of rounded.flatMap((outline) => outline.edges)) {
+    const [run, rise] = [Math.abs(to[0] - from[0]), Math.abs(to[1] - from[1])];
+    const length = Math.hypot(run, rise);
+    whole += length;
+    if (Math.min(run, rise) < 0.1 * length) square += length;
+  }
+  return square / whole || 0;
+}
+
 export function shapeOf(face: Face, script: string): Shape {
   const heights = heightsOf(face, script);
   const lettersLike = (latin: string): string[] =>
@@ -68,6 +88,7 @@ export function shapeOf(face: Face, script: string): Shape {
     weight: stem / heights.capHeight,
     contrast: median(letterforms(face, lettersLike('oO0')).map(contrastOf)) ?? 0,
     slant,
+    squareness: squarenessOf(letterforms(face, lettersLike('ceosCOS'))),
     serif: letterforms(face, 'T').map(footOverStem)[0] ?? 1,
   };
   return {

@@ -1,7 +1,7 @@
 import { clamp, groupBy, uniqBy } from 'es-toolkit';
 import type { DescribedFamily } from '../described-family';
-import type { Profile, Role } from './profile';
-import { cheapest, distanceBetween, tagAxes, type Placed } from './space';
+import { scriptCost, type Profile, type Role } from './profile';
+import { nearest, place, tagAxes, type Placed } from './space';
 
 /** A text face gets the other kind of text face and headlines. Every other face gets text faces. */
 // prettier-ignore
@@ -9,7 +9,7 @@ const PARTNERS: Record<Role, [role: Role, count: number][]> = {
   serif: [['sans', 3], ['display', 1], ['script', 1]],
   sans: [['serif', 3], ['display', 1], ['script', 1]],
   mono: [['sans', 3], ['serif', 2]],
-  script: [['serif', 3], ['sans', 2]],
+  script: [['sans', 3], ['serif', 2]],
   display: [['sans', 3], ['serif', 2]],
   symbols: [],
 };
@@ -41,17 +41,16 @@ const SKELETONS = [
 ];
 
 const COST = {
-  /** Taken off for full merit. */
-  merit: 4,
+  noMerit: 3.5,
   /** Text needs a bold and an italic. */
-  missingStyle: 0.6,
-  /** Taken off for families that were designed together. */
-  sibling: 1.5,
+  missingStyle: 0.4,
+  /** Families that were designed together go together. */
+  unrelated: 1.5,
+  /** A headline face that resembles the text face adds nothing. */
+  sameSerifs: 2,
   madeForAnotherScript: 1.5,
-  /** Only when no family of the role has the script. */
+  /** A last resort, for the only family of its script. */
   lacksTheScript: 100,
-  /** A headline that is just the text face in bold adds nothing. */
-  sameSerifs: 1,
 };
 
 function harmonyAxes({ shape, tagScores }: DescribedFamily): number[] {
@@ -63,43 +62,25 @@ function harmonyAxes({ shape, tagScores }: DescribedFamily): number[] {
   ];
 }
 
-const hasSerifs = ({ family }: Placed): boolean => family.shape.serif > 1.5;
+const hasSerifs = ({ family }: Profile): boolean => family.shape.serif > 1.5;
 
-function missingStyles({ role, family: { styles } }: Profile): number {
-  if (role !== 'serif' && role !== 'sans') return 0;
-  return Number(!styles.some(({ weight }) => weight >= 600)) + Number(!styles.some(({ italic }) => italic));
-}
-
-function scriptCost({ scripts }: DescribedFamily, other: DescribedFamily): number {
-  const [own = ''] = scripts;
-  if (other.scripts[0] === own) return 0;
-  if (other.scripts.includes(own)) return COST.madeForAnotherScript;
-  return scripts.includes(other.scripts[0] ?? '') ? COST.lacksTheScript : Infinity;
-}
-
-function costOf(subject: Placed, other: Placed): number {
-  return (
-    distanceBetween(subject, other) +
-    scriptCost(subject.family, other.family) +
-    COST.missingStyle * missingStyles(other) +
-    COST.sameSerifs * Number(other.role === 'display' && hasSerifs(subject) === hasSerifs(other)) -
-    COST.sibling * Number(subject.superfamily === other.superfamily) -
-    COST.merit * other.merit
-  );
+function penalty(subject: Profile, other: Profile): number {
+  let cost = scriptCost(subject, other, COST) + COST.noMerit * (1 - other.merit);
+  if (subject.superfamily !== other.superfamily) cost += COST.unrelated;
+  if (other.role === 'serif' || other.role === 'sans') cost += COST.missingStyle * other.missingStyles;
+  if (other.role === 'display' && hasSerifs(subject) === hasSerifs(other)) cost += COST.sameSerifs;
+  return cost;
 }
 
 /** For each profile in turn, families of contrasting roles that match it in proportion, skeleton and mood. */
 export function pairsOf(profiles: readonly Profile[]): Profile[][] {
-  const moodAxes = tagAxes(profiles, { Expressive: 0.8 });
-  const placed = profiles.map((profile) => ({
-    ...profile,
-    position: Float32Array.from([...harmonyAxes(profile.family), ...moodAxes(profile.family)]),
-  }));
-  const byRole: Partial<Record<Role, Placed[]>> = groupBy(placed, ({ role }) => role);
+  const placed = place(profiles, [harmonyAxes, tagAxes(profiles, /^\/Expressive\//, 1.2)]);
+  const byRole: Partial<Record<Role, Placed[]>> = groupBy(placed, ({ profile }) => profile.role);
   return placed.map((subject) => {
-    const rows = PARTNERS[subject.role].map(([role, count]) =>
-      cheapest(byRole[role] ?? [], count, (other) => costOf(subject, other)),
+    const partners = PARTNERS[subject.profile.role].flatMap(([role, count]) =>
+      nearest(subject, byRole[role] ?? [], { count, penalty, highestCost: Infinity }),
     );
-    return uniqBy(rows.flat(), ({ superfamily }) => superfamily);
+    const inItsScript = partners.filter(({ family }) => family.scripts.includes(subject.profile.script));
+    return uniqBy(inItsScript.length > 0 ? inItsScript : partners, ({ superfamily }) => superfamily);
   });
 }

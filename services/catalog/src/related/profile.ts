@@ -8,9 +8,13 @@ export type Role = 'serif' | 'sans' | 'mono' | 'script' | 'display' | 'symbols';
 export interface Profile {
   family: DescribedFamily;
   superfamily: string;
+  /** The script that it was made for. */
+  script: string;
   role: Role;
   /** From 0 to 1: how popular and how well made. */
   merit: number;
+  /** How many of a bold and an italic it lacks. */
+  missingStyles: number;
 }
 
 const QUALITY_TAGS = ['/Quality/Concept', '/Quality/Drawing', '/Quality/Spacing'];
@@ -33,7 +37,7 @@ function isReadable({ shape, colorFont }: DescribedFamily): boolean {
 function roleOf(family: DescribedFamily): Role {
   const tags = new Set(family.styleTags);
   if (tags.has('symbols')) return 'symbols';
-  if (tags.has('script') || tags.has('handwriting')) return 'script';
+  if (tags.has('script') || family.categories.includes('handwriting')) return 'script';
   if (family.categories.includes('display')) return 'display';
   if (family.shape.fixedPitch) return 'mono';
   if (!isReadable(family)) return 'display';
@@ -44,5 +48,26 @@ function roleOf(family: DescribedFamily): Role {
 export function profileOf(family: DescribedFamily): Profile {
   const quality = meanBy(QUALITY_TAGS, (tag) => family.tagScores[tag] ?? USUAL_QUALITY);
   const merit = (quality + family.popularity) / 200;
-  return { family, superfamily: superfamilyOf(family.name), role: roleOf(family), merit };
+  const missingStyles =
+    Number(!family.styles.some(({ weight }) => weight >= 600)) +
+    Number(!family.styles.some(({ italic }) => italic));
+  return {
+    family,
+    superfamily: superfamilyOf(family.name),
+    script: family.scripts[0] ?? '',
+    role: roleOf(family),
+    merit,
+    missingStyles,
+  };
+}
+
+/** Infinite for families that share no script. */
+export function scriptCost(
+  subject: Profile,
+  other: Profile,
+  costs: { madeForAnotherScript: number; lacksTheScript: number },
+): number {
+  if (other.script === subject.script) return 0;
+  if (other.family.scripts.includes(subject.script)) return costs.madeForAnotherScript;
+  return subject.family.scripts.includes(other.script) ? costs.lacksTheScript : Infinity;
 }

@@ -1,8 +1,8 @@
 import { INTERFACE_LANGUAGES, normalizeLanguage } from '@letterloft/catalog';
 import { describe, expect, it } from 'vitest';
-import { MEASURED_LANGUAGES, measureFamily } from '..';
-import { packageFont } from '../../../test/derived-fonts';
-import { styleOf, withBlanks, withBoxes } from './families';
+import { MEASURED_LANGUAGES, measureFamily } from '../src/measure';
+import { packageFont } from './derived-fonts';
+import { styleOf, withBlanks, withBoxes } from './damaged-glyphs';
 
 const measure = (font: string | Buffer, hint?: string) => measureFamily([styleOf(font)], hint);
 
@@ -54,7 +54,7 @@ describe('languages', () => {
   });
 
   it('does not count a copy of the missing-glyph box', () => {
-    expect(missingFrom(withBoxes('open-sans', 'g'), 'fog')).toBe('g');
+    expect(missingFrom(withBoxes('amatic-sc', 'g'), 'fog')).toBe('g');
   });
 
   it('tells kana-only families from those with kanji', () => {

@@ -1,15 +1,15 @@
 import { range, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { drawFamily, drawLine, drawTitle, type Drawing } from '..';
-import { SAMPLES } from '../../../curation/samples';
-import { packageFont } from '../../../test/derived-fonts';
-import { measureFamily } from '../../measure';
-import { styleOf, withBlanks, withoutInk } from '../../measure/test/families';
-import { wireBytes } from '../drawing';
-import { imageFault } from '../faults';
-import { textRuns } from '../text-runs';
-import { opacityOf } from '../webp';
+import { drawFamily, drawLine, drawTitle, type Drawing } from '../src/draw';
+import { SAMPLES } from '../curation/samples';
+import { packageFont } from './derived-fonts';
+import { measureFamily } from '../src/measure';
+import { styleOf, withBlanks, withoutInk } from './damaged-glyphs';
+import { wireBytes } from '../src/draw/drawing';
+import { imageFault } from '../src/draw/faults';
+import { textRuns } from '../src/draw/text-runs';
+import { opacityOf } from '../src/draw/webp';
 
 const LATIN = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 

@@ -1,7 +1,7 @@
 import { create } from 'fontkit';
-import { packageFont } from '../../../test/derived-fonts';
-import { glyphOffsets } from '../../fonts/glyph-data';
-import { editTable, readTables, writeTables } from '../../fonts/sfnt';
+import { packageFont } from './derived-fonts';
+import { glyphOffsets } from '../src/fonts/glyph-data';
+import { editTable, readTables, writeTables } from '../src/fonts/sfnt';
 
 /** One style, from a starter package's name or from a font file. */
 export function styleOf(font: string | Buffer, styleName = 'Regular', weight = 400) {
