@@ -1,6 +1,6 @@
 import type { CatalogManifest, Family } from '../manifest';
+import { addGuess } from './add-guess';
 import { wordsOf } from './fold';
-import { addGuess } from './guess';
 import { matchQuery } from './match';
 import { rank, type Matches } from './rank';
 import { readQuery } from './read-query';

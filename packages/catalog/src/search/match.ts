@@ -45,6 +45,7 @@ function matchDescription(index: SearchIndex, parts: Part[], name: NameMatches):
   return {
     tiers: nonEmpty([
       ...exactTiers(name),
+      tier(SCORES.alias, index.names.get(keyOf(parts))),
       ...(mayBeName ? [...prefixTiers(name), tier(SCORES.jumbledName, name.jumbled)] : []),
       { score: SCORES.term, families: familiesDescribed(index, parts) },
     ]),
@@ -82,6 +83,12 @@ function substituteNamed(
   return isFamily ? undefined : substitutes.getAll(keys)[0];
 }
 
+/** From the ends first, because one in the middle may belong to the name: "red hat text font". */
+function withFewerFillers(parts: Part[]): Part[] {
+  if (parts.slice(-1).some(isFiller)) return parts.slice(0, -1);
+  return parts.slice(0, 1).some(isFiller) ? parts.slice(1) : withoutFillers(parts);
+}
+
 /** What the query finds as it was typed. */
 export function matchQuery(index: SearchIndex, parts: Part[]): Matches {
   const meant = withoutFillers(parts);
@@ -94,7 +101,8 @@ export function matchQuery(index: SearchIndex, parts: Part[]): Matches {
 
   // Fillers count only where they belong to a name: "la belle", "over the r".
   const resemblesName = name.started.length + name.aliasStarted.length + name.near.length > 0;
-  if (!resemblesName && meant.length > 0 && meant.length < parts.length) return matchQuery(index, meant);
+  if (!resemblesName && meant.length > 0 && meant.length < parts.length)
+    return matchQuery(index, withFewerFillers(parts));
   const words = parts.map((part) => (isFiller(part) ? { ...part, terms: [] } : part));
   return matchNameOrWords(index, words, name);
 }

@@ -4,6 +4,7 @@ import type { CatalogManifest } from '../manifest';
 import { foldLetters, forEachFolded } from './fold';
 import { Lexicon } from './lexicon';
 import { VOCABULARIES } from './vocabulary';
+import { en } from './vocabulary/en';
 
 /** What a word other than a name asks for. */
 export interface Term {
@@ -33,30 +34,48 @@ function addVocabularies(terms: Lexicon<Term>): void {
   meanings.forEach((term, i) => folded[i]?.split(',').forEach((key) => terms.add(key, term)));
 }
 
-function addManifestTexts(terms: Lexicon<Term>, { texts, shelves }: CatalogManifest): void {
-  const scriptPrefix = scriptNameKey('');
-  const named = [
-    ...shelves.map(({ id, titleKey }) => ({ kind: 'shelf' as const, id, key: titleKey })),
-    ...Object.keys(texts.en ?? {})
-      .filter((key) => key.startsWith(scriptPrefix))
-      .map((key) => ({ kind: 'script' as const, id: key.slice(scriptPrefix.length), key })),
-  ];
-  for (const [locale, textsByKey] of Object.entries(texts)) {
+interface Titled extends Pick<Term, 'kind' | 'id'> {
+  textKey: string;
+}
+
+function addTitles(terms: Lexicon<Term>, texts: CatalogManifest['texts'], titled: Titled[]): void {
+  for (const [locale, titles] of Object.entries(texts)) {
     const wordLanguage = normalizeLanguage(locale);
-    // Most rare scripts have only their English name.
-    const own = named.filter(({ key }) => locale === 'en' || textsByKey[key] !== texts.en?.[key]);
     forEachFolded(
-      own,
-      ({ key }) => textsByKey[key] ?? '',
+      // Most rare scripts have only their English name.
+      titled.filter(({ textKey }) => locale === 'en' || titles[textKey] !== texts.en?.[textKey]),
+      ({ textKey }) => titles[textKey] ?? '',
       (words, { kind, id }) => terms.add(words.join(''), { kind, id, wordLanguage }),
     );
   }
 }
 
-/** A word with several meanings has the first one: English before other languages, the app's before the manifest's. */
+function titledScripts({ texts }: CatalogManifest): Titled[] {
+  const prefix = scriptNameKey('');
+  // To nearly everyone, in any language, Gothic is a style and not the ancient alphabet.
+  return Object.keys(texts.en ?? {})
+    .filter((textKey) => textKey.startsWith(prefix) && textKey !== scriptNameKey('Goth'))
+    .map((textKey) => ({ kind: 'script', id: textKey.slice(prefix.length), textKey }));
+}
+
+/**
+ * A word with several meanings has the one added first. A shelf newer than the app leads,
+ * so that a Birthday shelf would take over a word that the vocabulary can only call playful.
+ */
 export function indexTerms(manifest: CatalogManifest): Lexicon<Term> {
+  const shelves = manifest.shelves.map(({ id, titleKey }): Titled => ({
+    kind: id in en.styles ? 'style' : 'shelf',
+    id,
+    textKey: titleKey,
+  }));
+  const isKnown = ({ id }: Titled): boolean => id in en.styles || id in en.shelves;
   const terms = new Lexicon<Term>();
+  addTitles(
+    terms,
+    manifest.texts,
+    shelves.filter((shelf) => !isKnown(shelf)),
+  );
   addVocabularies(terms);
-  addManifestTexts(terms, manifest);
+  addTitles(terms, manifest.texts, [...shelves.filter(isKnown), ...titledScripts(manifest)]);
   return terms;
 }

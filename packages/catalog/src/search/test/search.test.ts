@@ -65,6 +65,7 @@ const FAMILIES = {
   Clay: tags('display'),
   Play: tags('sans'),
   'Red Hat Display': tags('sans'),
+  'Red Hat Text': tags('sans'),
   'Frank Ruhl Libre': { ...tags('serif'), ...writes('Hebr', 'he') },
   Vazirmatn: { ...tags('sans'), ...writes('Arab', 'ar', 'fa'), aliases: ['وزیرمتن'] },
   'Cherry Bomb One': { ...tags('display', 'cute'), ...writes('Jpan', 'ja'), kanaOnly: true },
@@ -79,7 +80,7 @@ const FAMILIES = {
   UnifrakturMaguntia: tags('blackletter'),
   'La Belle Aurore': tags('display'),
   'Redacted Script': tags('symbols'),
-  'Scripture Sans': tags('sans'),
+  'Scripture Sans': tags('sans', 'playful'),
   Serifless: tags('sans'),
   Inconsolata: tags('mono', 'code'),
 };
@@ -148,6 +149,8 @@ describe('names', () => {
     ['playfiar', 'playfair'],
     ['scirpt', 'script'],
     ['weding script', 'wedding script'],
+    ['weddin gscript', 'wedding script'],
+    ['rounded sns', 'rounded sans'],
     ['impalari', 'impallari'],
     ['рукопсиний', 'рукописний'],
     ['без засечик', 'без засечек'],
@@ -169,6 +172,7 @@ describe('names', () => {
     ['vibes great', 'Great Vibes'],
     ['maguntia', 'UnifrakturMaguntia'],
     ['la be', 'La Belle Aurore'],
+    ['red hat text font', 'Red Hat Text'],
   ])('finds by %j the family %s', (query, name) => expect(find(query)[0]).toBe(name));
 
   it('prefers a present name to a former one', () => {
@@ -226,6 +230,18 @@ describe('terms', () => {
     expect(find('tailandés')).toEqual(['Itim']);
   });
 
+  it("lets a new shelf's title override a synonym, but not a shelf named after a style", () => {
+    const { find } = searchIn(
+      { Chewy: tags('playful'), Caveat: tags('handwriting'), Lobster: {} },
+      {
+        shelves: { birthday: ['Lobster'], handwriting: ['Lobster'] },
+        texts: { en: { 'shelf.birthday': 'Birthday' }, de: { 'shelf.handwriting': 'Handschrift' } },
+      },
+    );
+    expect(find('birthday')).toEqual(['Lobster']);
+    expect(find('Handschrift')).toEqual(['Caveat']);
+  });
+
   it('goes by measured coverage for a language', () => {
     expect(find('ukrainian')).toEqual(['Open Sans', 'Roboto', 'Caveat']);
     expect(find('українська')).toEqual(find('ukrainian'));
@@ -250,6 +266,7 @@ describe('terms', () => {
     ['mothers d', 'mothers day'],
     ['pablo imp', 'pablo impallari'],
     ['руко', 'рукописный'],
+    ['шриф', 'free fonts'],
     ['손글ㅆ', '손글씨'],
   ])('completes %j', (start, whole) => {
     expect(find(whole)).not.toEqual([]);
@@ -286,6 +303,7 @@ describe('well-known fonts', () => {
     ['fonts like Helvetica', 'Helvetica', ['Roboto', 'Open Sans']],
     ['helvetika', 'Helvetica', ['Roboto', 'Open Sans']],
     ['times', 'Times New Roman', ['Libre Baskerville']],
+    ['comic san', 'Comic Sans', ['Itim']],
     ['Comic Sans MS', 'Comic Sans', ['Itim']],
     ['futura cyrillic', 'Futura', ['Jost']],
   ])('answers %j with look-alikes of %s', (query, font, names) => {
@@ -304,7 +322,7 @@ describe('well-known fonts', () => {
 });
 
 describe('any input', () => {
-  it.each(['(', '.*', '\\', '😀', '❤️', '', '   ', 'constructor', '__proto__', 'qzxqzx'])(
+  it.each(['(', '.*', '\\', '😀', '❤️', '', '   ', 'constructor', '__proto__', 'qzxqzx', 'body'])(
     'finds nothing for %j',
     (query) => expect(find(query)).toEqual([]),
   );

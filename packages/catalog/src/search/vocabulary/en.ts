@@ -8,8 +8,9 @@ export const en: Vocabulary = {
     'a, an, and, by, for, in, of, the, to, with, like, similar, alternative, alternatives, looking, language, support',
   styles: {
     serif: 'serif, serifs, serifed, antiqua, roman, newspaper, editorial, mincho, myeongjo',
-    sans: 'sans, sans serif, sans serifs, san serif, non serif, no serif, without serifs, clean, simple, minimal, minimalist, modern, professional, business',
-    script: 'script, scripts, cursive, joined up, connected, flowing, signature, swash, swirly, curly',
+    sans: 'sans, sans serif, sans serifs, san serif, non serif, no serif, without serifs, clean, simple, minimal, minimalist, modern, professional, business, resume, readable, legible, body text',
+    script:
+      'script, scripts, cursive, joined up, connected, flowing, signature, swash, swirly, curly, modern script, modern calligraphy',
     code: 'code, terminal, console, developer, programmer',
     display: 'display, decorative, headline, headlines, heading, headings, title, titles, logo, logos',
     handwriting:

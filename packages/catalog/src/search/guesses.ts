@@ -2,26 +2,15 @@ import type { Family } from '../manifest';
 import type { Lexicon } from './lexicon';
 import { matchQuery, matchSubstitute } from './match';
 import { isSure, nonEmpty, SCORES, type Matches } from './rank';
-import {
-  isDescription,
-  isFiller,
-  isTerm,
-  keyOf,
-  possibleStems,
-  readQuery,
-  withoutFillers,
-  type Part,
-} from './read-query';
+import { isFiller, isTerm, keyOf, possibleStems, readQuery, withoutFillers, type Part } from './read-query';
 import { byPopularity, type SearchIndex } from './search-index';
 
 /** One idea of what a half-typed or misspelt query was meant to be. */
-type Guess = (index: SearchIndex, parts: Part[]) => Matches | undefined;
+export type Guess = (index: SearchIndex, parts: Part[]) => Matches | undefined;
 
 /** The fewest letters from which each kind of guess is more often right than wrong. */
-const MIN_LENGTH = { start: 3, slip: 4, slipInStart: 5, termBesideNames: 5, twoEdits: 8 };
+const MIN_LENGTH = { start: 3, slip: 4, slipInStart: 5, unfinished: 6, rareWord: 6, twoEdits: 8 };
 const MAX_REWRITES = 8;
-/** Puts the best guess below the worst real match, boosted or not. */
-const GUESS_WEIGHT = SCORES.nearMiss / SCORES.name / 2;
 
 /** The query's words with `count` parts from `at` replaced by a key, which may be a stem. */
 function rewrite(parts: Part[], at: number, count: number, key: string): string[] {
@@ -47,7 +36,7 @@ function familiesNamed(
 }
 
 /** "handw", "rounded sa", "back to sch" */
-const halfTypedTerm: Guess = (index, parts) =>
+export const halfTypedTerm: Guess = (index, parts) =>
   firstThatFinds(
     index,
     parts.flatMap((_, at) =>
@@ -59,7 +48,7 @@ const halfTypedTerm: Guess = (index, parts) =>
   );
 
 /** "helv", "helvetika", "comic sans ms", "futura cyrillic" */
-const wellKnownFont: Guess = (index, typed) => {
+export const wellKnownFont: Guess = (index, typed) => {
   const { substitutes } = index;
   const parts = withoutFillers(typed);
   for (let count = parts.length; count > 0; count--) {
@@ -77,7 +66,7 @@ const wellKnownFont: Guess = (index, typed) => {
 };
 
 /** "impall", "vernon ad" */
-const halfTypedDesigner: Guess = (index, parts) => {
+export const halfTypedDesigner: Guess = (index, parts) => {
   if (keyOf(parts).length < MIN_LENGTH.start) return undefined;
   const keys = index.designerWords.startingWith(keyOf(parts.slice(-1)));
   return firstThatFinds(
@@ -88,59 +77,67 @@ const halfTypedDesigner: Guess = (index, parts) => {
 
 function respelt(minLength: number, spellings: (index: SearchIndex, word: string) => string[]): Guess {
   return (index, parts) => {
-    const rewrites = parts
-      .filter(
-        (part) =>
-          part.text.length >= minLength && !isTerm(part) && index.nameWords.get(part.text).length === 0,
-      )
-      .flatMap((part) =>
-        spellings(index, part.text).map((key) => rewrite(parts, parts.indexOf(part), 1, key)),
-      );
+    // The other words must match too, which makes up for one letter.
+    const shortest = parts.length > 1 ? minLength - 1 : minLength;
+    const rewrites = parts.flatMap((part, at) => {
+      const isKnown = isTerm(part) || index.nameWords.get(part.text).length > 0;
+      if (isKnown || part.text.length < shortest) return [];
+      return spellings(index, part.text).map((key) => rewrite(parts, at, 1, key));
+    });
     return firstThatFinds(index, rewrites);
   };
 }
 
+/** "rounde sans" */
+export const unfinishedTerm = respelt(MIN_LENGTH.unfinished, ({ terms }, word) => terms.startingWith(word));
+
 function termsOneSlipFrom({ terms }: SearchIndex, text: string): string[] {
-  const stems = possibleStems(text).filter((stem) => stem.length > MIN_LENGTH.slipInStart);
-  return [
-    ...terms.oneSlipFrom(text),
-    ...stems.flatMap((stem) => terms.oneSlipFrom(stem)).filter((key) => key.endsWith('*')),
-  ];
+  const whole = terms.oneSlipFrom(text);
+  // Most short Latin words are one slip from a term of some language: "body" from "boda".
+  if (text.length < MIN_LENGTH.rareWord && /^[a-z]/.test(text)) {
+    return whole.filter((key) =>
+      terms.get(key).some((term) => term.wordLanguage === 'en' && term.kind !== 'script'),
+    );
+  }
+  const stems = possibleStems(text).filter((stem) => stem.length >= MIN_LENGTH.rareWord);
+  return [...whole, ...stems.flatMap((stem) => terms.oneSlipFrom(stem)).filter((key) => key.endsWith('*'))];
 }
 
 /** "playfiar", "noto snas" */
-const slipInName = respelt(MIN_LENGTH.slip, ({ nameWords }, word) => nameWords.oneSlipFrom(word));
+export const slipInName = respelt(MIN_LENGTH.slip, ({ nameWords }, word) => nameWords.oneSlipFrom(word));
 
 /** "weding script", "impalari" */
-const slipInOtherWord = respelt(MIN_LENGTH.slip, (index, word) => [
+export const slipInOtherWord = respelt(MIN_LENGTH.slip, (index, word) => [
   ...termsOneSlipFrom(index, word),
-  ...index.designerWords.oneSlipFrom(word),
+  ...(word.length >= MIN_LENGTH.rareWord ? index.designerWords.oneSlipFrom(word) : []),
 ]);
 
-/** "art deko", "без засечик" */
-const slipInPhrase: Guess = (index, parts) =>
-  parts.length > 1 && keyOf(parts).length >= MIN_LENGTH.slip
-    ? firstThatFinds(
-        index,
-        termsOneSlipFrom(index, keyOf(parts)).map((key) => rewrite(parts, 0, parts.length, key)),
-      )
-    : undefined;
+/** "weddin gscript", "art deko" */
+export const slipInPhrase: Guess = (index, parts) => {
+  const phrase = keyOf(parts);
+  if (parts.length === 1 || phrase.length < MIN_LENGTH.slip) return undefined;
+  const keys = [phrase, ...termsOneSlipFrom(index, phrase)];
+  return firstThatFinds(
+    index,
+    keys.map((key) => rewrite(parts, 0, parts.length, key)),
+  );
+};
 
 /** "monste" for Montserrat, "caligr" */
-const slipInHalfTypedWord = respelt(MIN_LENGTH.slipInStart, ({ nameWords, terms }, word) => [
+export const slipInHalfTypedWord = respelt(MIN_LENGTH.slipInStart, ({ nameWords, terms }, word) => [
   ...nameWords.startingOneSlipFrom(word),
   ...terms.startingOneSlipFrom(word),
 ]);
 
 /** "maguntia", "plexmono", "快乐" */
-const insideName: Guess = (index, parts) => {
+export const insideName: Guess = (index, parts) => {
   const key = keyOf(withoutFillers(parts));
   const isTelling = key.length >= MIN_LENGTH.slip || /[\u4e00-\ud7a3]/.test(key);
   return isTelling ? familiesNamed(index, (names) => names.containing(key)) : undefined;
 };
 
 /** "monserat" */
-const nameSpeltByEar: Guess = (index, parts) => {
+export const nameSpeltByEar: Guess = (index, parts) => {
   const key = keyOf(withoutFillers(parts));
   return key.length >= MIN_LENGTH.twoEdits
     ? familiesNamed(index, (names) => names.twoEditsFrom(key))
@@ -148,46 +145,15 @@ const nameSpeltByEar: Guess = (index, parts) => {
 };
 
 /** "playfare", "caligrafy" */
-const wordSpeltByEar = respelt(MIN_LENGTH.twoEdits, ({ nameWords, substitutes, terms }, word) =>
+export const wordSpeltByEar = respelt(MIN_LENGTH.twoEdits, ({ nameWords, substitutes, terms }, word) =>
   [nameWords, substitutes, terms].flatMap((lexicon) => lexicon.twoEditsFrom(word)),
 );
 
-/** "free fonts" */
-const anyFont: Guess = ({ families }, parts) =>
-  parts.every(isFiller) ? { tiers: [{ score: SCORES.term, families }] } : undefined;
-
-function guessesFor(parts: Part[], found: Matches): Guess[] {
-  const bestScore = found.tiers[0]?.score ?? 0;
-  if (bestScore >= SCORES.alias) return [];
-  if (isDescription(parts)) return bestScore > 0 ? [] : [halfTypedTerm];
-  if (isSure(found)) {
-    const followsTerms = parts.length > 1 && isDescription(parts.slice(0, -1));
-    return followsTerms || keyOf(parts.slice(-1)).length >= MIN_LENGTH.termBesideNames ? [halfTypedTerm] : [];
-  }
-  if (bestScore > 0) return [slipInName, halfTypedTerm];
-  return [
-    anyFont,
-    halfTypedTerm,
-    wellKnownFont,
-    slipInName,
-    halfTypedDesigner,
-    slipInOtherWord,
-    slipInPhrase,
-    insideName,
-    slipInHalfTypedWord,
-    nameSpeltByEar,
-    wordSpeltByEar,
-  ];
-}
-
-/** Adds the first guess that finds anything. The less that the query found as typed, the more are tried. */
-export function addGuess(index: SearchIndex, parts: Part[], found: Matches): Matches {
-  for (const guess of guessesFor(parts, found)) {
-    const guessed = guess(index, parts);
-    if (!guessed?.tiers.length) continue;
-    if (found.tiers.length === 0) return guessed;
-    const below = guessed.tiers.map(({ score, families }) => ({ score: score * GUESS_WEIGHT, families }));
-    if (!guessed.substitutedFont) return { tiers: [...found.tiers, ...below] };
-  }
-  return found;
-}
+/** "free fonts", "шриф" */
+export const anyFont: Guess = ({ families, terms }, parts) => {
+  const startsFiller = ({ text }: Part): boolean =>
+    terms.getAll(terms.startingWith(text)).some(({ kind }) => kind === 'filler');
+  return withoutFillers(parts).every(startsFiller)
+    ? { tiers: [{ score: SCORES.term, families }] }
+    : undefined;
+};
