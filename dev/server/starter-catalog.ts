@@ -1,4 +1,3 @@
-import { buildCatalog, progressBar, summarize } from '@letterloft/catalog-service';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -11,6 +10,8 @@ const EACH_SECOND_FOR_TEN_MINUTES = { retries: 600, factor: 1, minTimeout: 1000 
 
 /** Builds whatever is stale in the starter catalog, and returns its folder. Processes take turns. */
 export async function ensureStarterCatalog(): Promise<string> {
+  // Slow to load, and needed neither with --catalog nor by tests that only read the result.
+  const { buildCatalog, progressBar, summarize } = await import('@letterloft/catalog-service');
   await mkdir(path.dirname(STARTER_CATALOG_DIR), { recursive: true });
   const unlock = await lock(STARTER_CATALOG_DIR, { realpath: false, retries: EACH_SECOND_FOR_TEN_MINUTES });
   try {
