@@ -5,7 +5,7 @@ export const calligraphy: ShelfDefinition = {
     light: { background: '#f0e6d0', title: '#3b2a14', text: '#5a4628' },
     dark: { background: '#2a2216', title: '#ecd29a', text: '#dacba9' },
   },
-  titleFonts: ['Italianno', 'Great Vibes', 'Aref Ruqaa'],
+  titleFonts: ['Italianno', 'Great Vibes', 'Aref Ruqaa', 'Yuji Syuku'],
   phrases: {
     en: 'The Art of the Pen',
     ar: 'الخط لسان اليد',

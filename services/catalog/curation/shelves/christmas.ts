@@ -6,7 +6,7 @@ export const christmas: ShelfDefinition = {
     light: { background: '#12402f', title: '#f6d98a', text: '#e8f1ea' },
     dark: { background: '#103326', title: '#f6d98a', text: '#e0ece4' },
   },
-  titleFonts: ['Berkshire Swash', 'Mountains of Christmas', 'Lobster'],
+  titleFonts: ['Berkshire Swash', 'Mountains of Christmas', 'Lobster', 'Cherry Bomb One'],
   phrases: {
     en: 'Merry and Bright',
     bg: 'Весела Коледа',

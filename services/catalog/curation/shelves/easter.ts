@@ -16,7 +16,7 @@ export const easter: ShelfDefinition = {
     light: { background: '#e6f0cf', title: '#5b3a8c', text: '#3d4d24' },
     dark: { background: '#232b18', title: '#d9c2ff', text: '#d9e5bf' },
   },
-  titleFonts: ['Leckerli One', 'Pacifico'],
+  titleFonts: ['Leckerli One', 'Pacifico', 'Cherry Bomb One'],
   phrases: {
     en: 'Happy Easter',
     ar: 'فصح مجيد',

@@ -6,7 +6,7 @@ export const halloween: ShelfDefinition = {
     light: { background: '#23122f', title: '#ff9233', text: '#ece2f4' },
     dark: { background: '#2b1739', title: '#ff9233', text: '#ece2f4' },
   },
-  titleFonts: ['Creepster', 'Rubik Wet Paint', 'Eater'],
+  titleFonts: ['Creepster', 'Rubik Wet Paint', 'Eater', 'Chokokutai'],
   phrases: {
     en: 'Enter if you dare',
     ar: 'ادخل إن كنت تجرؤ',

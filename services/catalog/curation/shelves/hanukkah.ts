@@ -11,7 +11,7 @@ export const hanukkah: ShelfDefinition = {
     light: { background: '#15327a', title: '#ffdf8e', text: '#e6edff' },
     dark: { background: '#132657', title: '#ffdf8e', text: '#dde6fb' },
   },
-  titleFonts: ['Suez One'],
+  titleFonts: ['Suez One', 'Pacifico'],
   phrases: { en: 'Happy Hanukkah', he: 'חג חנוכה שמח', ru: 'Счастливой Хануки', uk: 'Щасливої Хануки' },
   sections: [
     {

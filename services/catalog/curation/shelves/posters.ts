@@ -27,7 +27,7 @@ export const posters: ShelfDefinition = {
     light: { background: '#ffd84a', title: '#1c1917', text: '#3d3210' },
     dark: { background: '#2b2408', title: '#ffd84a', text: '#eadfae' },
   },
-  titleFonts: ['Alfa Slab One', 'Dela Gothic One', 'Lalezar', 'Suez One'],
+  titleFonts: ['Alfa Slab One', 'Dela Gothic One', 'Lalezar', 'Suez One', 'Rozha One'],
   phrases: {
     en: 'One Night Only',
     ar: 'ليلة واحدة فقط',

@@ -24,7 +24,7 @@ export const ramadan: ShelfDefinition = {
     light: { background: '#0e3b48', title: '#f2d38b', text: '#e2f0f1' },
     dark: { background: '#0d2f3a', title: '#f2d38b', text: '#d9eaec' },
   },
-  titleFonts: ['Aref Ruqaa', 'El Messiri', 'Amiri'],
+  titleFonts: ['Rakkas', 'Aref Ruqaa', 'El Messiri'],
   phrases: {
     en: 'Ramadan Kareem',
     ar: 'رمضان كريم',

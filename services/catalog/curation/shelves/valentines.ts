@@ -6,7 +6,7 @@ export const valentines: ShelfDefinition = {
     light: { background: '#8f1433', title: '#ffe3e8', text: '#ffe3e8' },
     dark: { background: '#4f1022', title: '#ffb8c6', text: '#f7d9df' },
   },
-  titleFonts: ['Pacifico'],
+  titleFonts: ['Pacifico', 'Cherry Bomb One'],
   phrases: {
     en: 'Be my Valentine',
     ar: 'أحبك من قلبي',

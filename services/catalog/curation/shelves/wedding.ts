@@ -5,7 +5,7 @@ export const wedding: ShelfDefinition = {
     light: { background: '#f5e4de', title: '#5c2a2c', text: '#5c2a2c' },
     dark: { background: '#33201f', title: '#f5cfc6', text: '#e8cdc6' },
   },
-  titleFonts: ['Pinyon Script', 'Great Vibes', 'Aref Ruqaa'],
+  titleFonts: ['Pinyon Script', 'Great Vibes', 'Aref Ruqaa', 'Miama'],
   phrases: {
     en: 'Ava & Leo, 14 June',
     ar: 'ليلى وعمر ١٤ يونيو',

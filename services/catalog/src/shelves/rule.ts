@@ -2,13 +2,12 @@ import type { DescribedFamily } from '../described-family';
 
 /** The Google Fonts tags that rules read, as a type so that a misspelt one does not compile. */
 type Tag =
-  | `/Expressive/${'Childlike' | 'Cute' | 'Loud' | 'Playful' | 'Sophisticated' | 'Vintage'}`
+  | `/Expressive/${'Playful' | 'Vintage'}`
   | `/Purpose/${'Easy Reading' | 'Learn To Write'}`
-  | `/Script/${'Formal' | 'Handwritten' | 'Informal'}`
+  | `/Script/${'Formal' | 'Handwritten'}`
   | `/Seasonal/${'Christmas' | 'Diwali' | 'Halloween' | 'Hanukkah' | 'Lunar New Year' | "Valentine's Day"}`
-  | `/Serif/${'Didone' | 'Fat Face' | 'Humanist Venetian' | 'Old Style Garalde'}`
-  | `/Theme/${'Art Deco' | 'Blackletter' | 'Blobby' | 'Brush' | 'Distressed' | 'Inline' | 'Medieval'}`
-  | `/Theme/${'Pixel' | 'Shaded' | 'Tuscan' | 'Wacky' | 'Woodtype'}`;
+  | `/Serif/${'Didone' | 'Fat Face' | 'Old Style Garalde'}`
+  | `/Theme/${'Art Deco' | 'Blackletter' | 'Blobby' | 'Distressed' | 'Tuscan'}`;
 
 export interface Candidate extends DescribedFamily {
   /** From 0 to 100; 0 for a tag that the family lacks. */

@@ -15,19 +15,20 @@ export interface PlannedTitle {
   familyIds: string[];
 }
 
-/** A title font needs only the title's letters; the other members stand in where they write the language. */
+/** A title font needs only the title's letters; any other member must write the whole language. */
 export function planTitles(
   id: ShelfId,
   titleFonts: readonly string[],
   members: readonly DescribedFamily[],
 ): PlannedTitle[] {
   const preferred = titleFonts.flatMap((font) => members.filter(({ name }) => name === font));
+  // Tinting would flatten a colour font, and kana-only fonts can be too ornate to read.
+  const others = members.filter(({ colorFont, kanaOnly }) => !colorFont && !kanaOnly);
   return INTERFACE_LANGUAGES.map((language) => {
     const written = normalizeLanguage(language);
     const families = [
       ...preferred.filter(({ scripts }) => scripts.includes(scriptOfLanguage(written))),
-      // A title is tinted, which would flatten a colour font.
-      ...members.filter(({ languages, colorFont }) => languages.includes(written) && !colorFont),
+      ...others.filter(({ languages }) => languages.includes(written)),
     ];
     const [text] = TEXTS[language].shelves[id];
     return { language, text, familyIds: [...new Set(families.map((family) => family.id))] };
