@@ -19,7 +19,7 @@ export const de: Translation = {
     kilobytes: '{{value}} kB',
     megabytes: '{{value}} MB',
   },
-  tabs: { browse: 'Entdecken', search: 'Suchen', settings: 'Einstellungen' },
+  tabs: { browse: 'Entdecken', search: 'Suchen', settings: 'Optionen' },
   catalog: {
     offline: 'Offline',
     needsConnection: 'Der Katalog braucht Internet',
@@ -29,7 +29,7 @@ export const de: Translation = {
   },
   browse: {
     forYourLanguages: 'Für deine Sprachen',
-    inSeasonUntil: 'Zur Saison · bis {{date}}',
+    inSeasonUntil: 'Saisonal · bis {{date}}',
     seeAll: 'Alle anzeigen: {{title}}',
     allFonts: 'Alle Schriften',
   },
@@ -189,7 +189,8 @@ export const de: Translation = {
     clearCache: 'Vorschau-Cache leeren',
     privacy: 'Datenschutz',
     analytics: 'Anonyme Nutzungs- und Diagnosedaten teilen',
-    analyticsHint: 'Niemals deine Texte, deine Suchen oder etwas, das dich identifiziert.',
+    analyticsHint:
+      'Die Daten enthalten nie deine Texte, deine Suchanfragen oder etwas, das dich identifiziert.',
     about: 'Info',
     aboutText:
       'Jede Schrift in Letterloft ist unter ihrer eigenen offenen Lizenz frei nutzbar. Du brauchst kein Konto.',

@@ -188,7 +188,7 @@ export const es: Translation = {
     clearCache: 'Borrar caché de vistas previas',
     privacy: 'Privacidad',
     analytics: 'Compartir datos anónimos de uso y diagnóstico',
-    analyticsHint: 'Nunca tu texto, tus búsquedas ni nada que te identifique.',
+    analyticsHint: 'Nunca incluyen tu texto, tus búsquedas ni nada que te identifique.',
     about: 'Acerca de',
     aboutText:
       'Cada fuente de Letterloft se puede usar gratis según su propia licencia abierta. No necesitas una cuenta.',

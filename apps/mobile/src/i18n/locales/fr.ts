@@ -114,7 +114,7 @@ export const fr: Translation = {
     removeHint: 'Les fichiers de police seront supprimés de votre dossier Fonts.',
     permissionTitle: 'Choisissez un dossier Fonts',
     permissionHint:
-      'Letterloft ne peut enregistrer que dans un dossier choisi par vous. Appuyez sur Réessayer, puis sélectionnez votre dossier Fonts.',
+      'Letterloft ne peut enregistrer que dans le dossier que vous choisissez. Appuyez sur Réessayer, puis sélectionnez votre dossier Fonts.',
   },
   status: {
     queued: 'En attente',
@@ -189,7 +189,7 @@ export const fr: Translation = {
     clearCache: 'Vider le cache des aperçus',
     privacy: 'Confidentialité',
     analytics: 'Partager des données anonymes d’utilisation et de diagnostic',
-    analyticsHint: 'Jamais votre texte, vos recherches ni rien qui vous identifie.',
+    analyticsHint: 'Elles n’incluent jamais votre texte, vos recherches ni rien qui vous identifie.',
     about: 'À propos',
     aboutText:
       'Chaque police de Letterloft s’utilise gratuitement, selon sa propre licence libre. Aucun compte n’est requis.',

@@ -21,7 +21,7 @@ export const it: Translation = {
     kilobytes: '{{value}} kB',
     megabytes: '{{value}} MB',
   },
-  tabs: { browse: 'Esplora', search: 'Cerca', settings: 'Impostazioni' },
+  tabs: { browse: 'Esplora', search: 'Cerca', settings: 'Opzioni' },
   catalog: {
     offline: 'Offline',
     needsConnection: 'Il catalogo richiede una connessione',
@@ -186,7 +186,7 @@ export const it: Translation = {
     clearCache: 'Svuota cache anteprime',
     privacy: 'Privacy',
     analytics: 'Condividi dati anonimi di utilizzo e diagnostica',
-    analyticsHint: 'Mai i tuoi testi, le tue ricerche o dati che ti identificano.',
+    analyticsHint: 'Non includono mai i tuoi testi, le tue ricerche o dati che ti identificano.',
     about: 'Informazioni',
     aboutText:
       'Ogni font di Letterloft si può usare gratis secondo la sua licenza libera. Non serve un account.',

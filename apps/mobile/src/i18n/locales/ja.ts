@@ -85,7 +85,7 @@ export const ja: Translation = {
     missing: 'このフォントにない文字：{{letters}}',
   },
   install: {
-    tab: 'マイフォント',
+    tab: 'ライブラリ',
     action: 'インストール',
     actionNamed: '{{name}}をインストール、{{size}}',
     progress: 'インストール中 {{percent}}',
@@ -164,7 +164,7 @@ export const ja: Translation = {
     choose: 'フォルダを選択',
   },
   profile: {
-    title: '「設定」からインストール',
+    title: '「設定」でインストール',
     why: '{{name}}はプロファイルとしてダウンロードし、「設定」アプリで承認します。同じフォントの古いプロファイルは置き換えられます。',
     stepAllow: 'Safariで確認が表示されたら、ダウンロードを許可します。',
     stepOpen: '8分以内に「設定」アプリを開き、「ダウンロード済みのプロファイル」をタップします。',
@@ -172,7 +172,7 @@ export const ja: Translation = {
       '「インストール」をタップしてパスコードを入力します。プロファイルは未署名で、含まれるのはフォントだけです。',
     stepReturn: 'Letterloftに戻ります。',
     stopWaiting: '待機をやめる',
-    removeTitle: '「設定」から削除',
+    removeTitle: '「設定」で削除',
     removeStepOpen: '「設定」>「一般」>「VPNとデバイス管理」を開きます。',
     removeStepDelete: '「{{name}}」、「プロファイルを削除」の順にタップします。',
   },

@@ -86,7 +86,7 @@ export const nl: Translation = {
     missing: 'Niet in dit lettertype: {{letters}}',
   },
   install: {
-    tab: 'Geïnstalleerd',
+    tab: 'Collectie',
     action: 'Installeren',
     actionNamed: '{{name}} installeren, {{size}}',
     progress: 'Installeren {{percent}}',
@@ -186,7 +186,7 @@ export const nl: Translation = {
     clearCache: 'Voorbeeldcache wissen',
     privacy: 'Privacy',
     analytics: 'Anonieme gebruiks- en diagnosegegevens delen',
-    analyticsHint: 'Nooit je tekst, je zoekopdrachten of iets wat naar jou te herleiden is.',
+    analyticsHint: 'Ze bevatten nooit je tekst, je zoekopdrachten of iets wat naar jou te herleiden is.',
     about: 'Over de app',
     aboutText:
       'Elk lettertype in Letterloft is gratis te gebruiken onder zijn eigen open licentie. Je hebt geen account nodig.',

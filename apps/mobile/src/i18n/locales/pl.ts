@@ -102,7 +102,7 @@ export const pl: Translation = {
     removeHint: 'W dokumentach usuniętą czcionkę zastąpi inna.',
     permissionTitle: 'Pozwól aplikacji Letterloft dodawać czcionki',
     permissionHint:
-      'Z tych czcionek korzystają też inne aplikacje, więc system najpierw pyta o zgodę. Stuknij „Ponów” i jej udziel.',
+      'Z tych czcionek korzystają też inne aplikacje, więc system najpierw pyta o zgodę. Stuknij „Ponów”, a potem zezwól.',
   },
   save: {
     tab: 'Zapisane',

@@ -188,7 +188,7 @@ export const ptBR: Translation = {
     clearCache: 'Limpar cache de prévias',
     privacy: 'Privacidade',
     analytics: 'Compartilhar dados anônimos de uso e diagnóstico',
-    analyticsHint: 'Nunca seu texto, suas buscas nem nada que identifique você.',
+    analyticsHint: 'Eles nunca incluem seu texto, suas buscas nem nada que identifique você.',
     about: 'Sobre',
     aboutText:
       'Todas as fontes do Letterloft são de uso gratuito, cada uma com sua licença aberta. Não é preciso ter conta.',

@@ -33,7 +33,7 @@ export const ru: Translation = {
   },
   browse: {
     forYourLanguages: 'Для ваших языков',
-    inSeasonUntil: 'Сейчас сезон · до {{date}}',
+    inSeasonUntil: 'Подборка сезона · до {{date}}',
     seeAll: 'Показать все: {{title}}',
     allFonts: 'Все шрифты',
   },
@@ -82,7 +82,7 @@ export const ru: Translation = {
     previewFailed: 'Не удалось загрузить образец',
   },
   sample: {
-    title: 'Примерить',
+    title: 'Проба',
     text: 'Текст образца',
     size: 'Размер',
     points: '{{value}} пт',
@@ -181,7 +181,7 @@ export const ru: Translation = {
     stopWaiting: 'Больше не ждать',
     removeTitle: 'Удаление через Настройки',
     removeStepOpen: 'Откройте Настройки > Основные > VPN и управление устройством.',
-    removeStepDelete: 'Нажмите {{name}}, а затем «Удалить профиль».',
+    removeStepDelete: 'Выберите профиль {{name}} и нажмите «Удалить профиль».',
   },
   settings: {
     language: 'Язык',
