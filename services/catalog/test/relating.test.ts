@@ -42,14 +42,14 @@ describe('look-alikes', () => {
     const copies = ['a', 'b', 'c'].map((id) => ({ ...families[0], id: `copy-${id}`, name: `Copy ${id}` }));
     const { similarTo } = relateFamilies([...families, ...copies]).get('open-sans');
     expect(similarTo.filter((id) => id.startsWith('copy'))).toEqual(['copy-a']);
-    expect(similarTo).toHaveLength(5);
+    expect(similarTo).toHaveLength(4);
   });
 });
 
 describe('pairs', () => {
   it.each(['great-vibes', 'creepster', 'abril-fatface'])('give %s text faces only', (id) => {
     const { pairsWith } = relations.get(id);
-    expect(pairsWith).toHaveLength(5);
+    expect(pairsWith).toHaveLength(4);
     expect([...BY_STYLE.sans, ...BY_STYLE.serif]).toEqual(expect.arrayContaining(pairsWith));
   });
 

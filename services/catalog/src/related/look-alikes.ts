@@ -54,5 +54,5 @@ export function lookAlikesOf(profiles: readonly Profile[]): Profile[][] {
     tagAxes(profiles, /^\/(?:Sans|Serif|Slab|Script|Theme|Special use)\//, 1.7),
     tagAxes(profiles, /^\/Expressive\//, 1.3),
   ]);
-  return placed.map((subject) => nearest(subject, placed, { count: 5, penalty, highestCost: COST.highest }));
+  return placed.map((subject) => nearest(subject, placed, { count: 4, penalty, highestCost: COST.highest }));
 }

@@ -6,11 +6,11 @@ import { nearest, place, tagAxes, type Placed } from './space';
 /** A text face gets the other kind of text face and headlines. Every other face gets text faces. */
 // prettier-ignore
 const PARTNERS: Record<Role, [role: Role, count: number][]> = {
-  serif: [['sans', 3], ['display', 1], ['script', 1]],
-  sans: [['serif', 3], ['display', 1], ['script', 1]],
-  mono: [['sans', 3], ['serif', 2]],
-  script: [['sans', 3], ['serif', 2]],
-  display: [['sans', 3], ['serif', 2]],
+  serif: [['sans', 2], ['display', 1], ['script', 1]],
+  sans: [['serif', 2], ['display', 1], ['script', 1]],
+  mono: [['sans', 2], ['serif', 2]],
+  script: [['sans', 2], ['serif', 2]],
+  display: [['sans', 2], ['serif', 2]],
   symbols: [],
 };
 
