@@ -322,7 +322,7 @@ describe('well-known fonts', () => {
 });
 
 describe('any input', () => {
-  it.each(['(', '.*', '\\', '😀', '❤️', '', '   ', 'constructor', '__proto__', 'qzxqzx', 'body'])(
+  it.each(['(', '.*', '\\', '😀', '❤️', '', '   ', 'constructor', '__proto__', 'qzxqzx', 'bota'])(
     'finds nothing for %j',
     (query) => expect(find(query)).toEqual([]),
   );
