@@ -20,8 +20,8 @@ export const wedding: ShelfDefinition = {
     sr: 'Ана & Лука, 14. јун',
     th: 'ฝน & ต้น 14 มิถุนายน',
     uk: 'Оля & Лев, 14 липня',
-    'zh-Hans': '百年好合 6月14日',
-    'zh-Hant': '百年好合 6月14日',
+    'zh-Hans': '百年好合 6月18日',
+    'zh-Hant': '百年好合 6月18日',
   },
   sections: [
     {
