@@ -20,8 +20,17 @@ export interface LetteringProps {
 }
 
 /** Text that the catalog has drawn in a font. Its size is final before the image arrives. */
-export function Lettering({ artwork, text, slot, maxWidth, ink, colorFont }: LetteringProps): ReactElement {
+export function Lettering({
+  artwork,
+  text = '',
+  slot,
+  maxWidth,
+  ink,
+  colorFont,
+}: LetteringProps): ReactElement {
   const { colors } = useTheme();
+  // A letter of the system font is about two thirds of an em wide.
+  const fontSize = Math.min(slot.letterHeight, (1.5 * maxWidth) / text.length);
   const plain = (
     <View style={styles.plain}>
       <Text
@@ -30,8 +39,8 @@ export function Lettering({ artwork, text, slot, maxWidth, ink, colorFont }: Let
         style={{
           maxWidth,
           color: ink ?? colors.muted,
-          fontSize: slot.letterHeight,
-          lineHeight: slot.letterHeight * 1.5,
+          fontSize,
+          lineHeight: fontSize * 1.5,
         }}
       >
         {text}

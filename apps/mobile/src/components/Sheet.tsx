@@ -3,7 +3,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/format';
 import { useLayout } from '../theme/layout';
-import { GAP, MARGIN, useTheme } from '../theme/theme';
+import { GAP, useTheme } from '../theme/theme';
 import { Button, type Action } from './Button';
 import { Directed } from './Directed';
 import { IconButton } from './IconButton';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** A dialog: at the bottom of a phone, within reach of a thumb, and in the middle of a tablet. */
-export function Sheet({ title, onClose, actions = [], children }: Props): ReactElement {
+export function Sheet({ title, onClose, actions, children }: Props): ReactElement {
   const { t } = useWords();
   const { colors, direction, reduceMotion } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -47,17 +47,21 @@ export function Sheet({ title, onClose, actions = [], children }: Props): ReactE
             </Text>
             <IconButton label={t('common.close')} icon="x" onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             {children}
-            {actions.map((action, index) => (
-              <Button
-                key={action.label}
-                {...action}
-                tone={index === 0 ? 'primary' : 'secondary'}
-                style={index === 0 && styles.firstAction}
-              />
-            ))}
           </ScrollView>
+          {actions && (
+            <View style={[styles.content, styles.actions]}>
+              {actions.map((action, index) => (
+                <Button
+                  key={action.label}
+                  {...action}
+                  tone={index === 0 ? 'primary' : 'secondary'}
+                  style={styles.action}
+                />
+              ))}
+            </View>
+          )}
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </Directed>
@@ -79,5 +83,6 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', paddingStart: 20, paddingEnd: 8, paddingTop: GAP },
   title: { flex: 1, paddingVertical: 8 },
   content: { gap: GAP, padding: 20, paddingTop: 4 },
-  firstAction: { marginTop: MARGIN - 8 },
+  actions: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

@@ -10,6 +10,7 @@ import { OpenSourceScreen } from '../screens/open-source/OpenSourceScreen';
 import { SampleScreen } from '../screens/sample/SampleScreen';
 import { ShelfScreen } from '../screens/shelf/ShelfScreen';
 import { useTheme } from '../theme/theme';
+import { PRESENTATION, Scene } from './Scene';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -18,7 +19,14 @@ export function TabStack({ root }: { root: ComponentType }): ReactElement {
   const { reduceMotion } = useTheme();
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: reduceMotion ? 'fade' : 'default' }}>
+      <Stack.Navigator
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenOptions={{
+          headerShown: false,
+          presentation: PRESENTATION,
+          animation: reduceMotion ? 'fade' : 'default',
+        }}
+      >
         <Stack.Screen name="Root" component={root} />
         <Stack.Screen name="Shelf" component={ShelfScreen} />
         <Stack.Screen name="FamilyList" component={FamilyListScreen} />

@@ -35,7 +35,9 @@ function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
         tabBarStyle: { height: 58 + bottom, paddingTop: 2 },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 17 },
+        // The label takes the tab's padding too, which long words need on a small phone.
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 17, marginHorizontal: -5, maxWidth: '115%' },
+        tabBarLabelPosition: 'below-icon',
         tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
       }}
     >

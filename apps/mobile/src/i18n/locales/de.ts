@@ -19,7 +19,7 @@ export const de: Translation = {
     kilobytes: '{{value}} kB',
     megabytes: '{{value}} MB',
   },
-  tabs: { browse: 'Entdecken', search: 'Suchen', settings: 'Optionen' },
+  tabs: { browse: 'Entdecken', search: 'Suchen', settings: 'Einstellungen' },
   catalog: {
     offline: 'Offline',
     needsConnection: 'Der Katalog braucht Internet',

@@ -21,7 +21,7 @@ export const it: Translation = {
     kilobytes: '{{value}} kB',
     megabytes: '{{value}} MB',
   },
-  tabs: { browse: 'Esplora', search: 'Cerca', settings: 'Opzioni' },
+  tabs: { browse: 'Esplora', search: 'Cerca', settings: 'Impostazioni' },
   catalog: {
     offline: 'Offline',
     needsConnection: 'Il catalogo richiede una connessione',

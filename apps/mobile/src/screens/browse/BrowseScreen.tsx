@@ -1,7 +1,7 @@
 import type { Shelf } from '@letterloft/catalog';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
+import { List } from '../../components/List';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { useCatalogText, useRankedFamilies } from '../../hooks/use-catalog';
 import { useRefreshCatalog } from '../../hooks/use-catalog-status';
@@ -72,12 +72,11 @@ function Shelves(): ReactElement {
     [featured, rows],
   );
   return (
-    <FlashList
+    <List
       testID="shelves"
       data={items}
       renderItem={({ item }) => item}
       keyExtractor={(item) => String(item.key)}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ScreenTitle title={APP_NAME} />}
       ListFooterComponent={AllFontsLink}
       refreshControl={

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem, ViewToken } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -8,7 +8,8 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { List } from '../../components/List';
 import { SectionHeading } from '../../components/SectionHeading';
 import { usePrefetchCards, type LinesOf } from '../../hooks/use-card-lines';
 import { gridRowStyle, useLayout } from '../../theme/layout';
@@ -68,7 +69,7 @@ export function FamilyGrid({
   };
 
   return (
-    <FlashList
+    <List
       ref={list}
       testID="family-grid"
       data={rows}
@@ -77,13 +78,10 @@ export function FamilyGrid({
       getItemType={(row) => (row.heading ? 'heading' : 'cards')}
       ListHeaderComponent={header}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => setMostRows(rows.length + ROWS_PER_PAGE)}
       onEndReachedThreshold={3}
       onViewableItemsChanged={fetchAhead}
       viewabilityConfig={{ minimumViewTime: 100 }}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }

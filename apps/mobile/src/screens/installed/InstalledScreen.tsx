@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { List } from '../../components/List';
 import { Message } from '../../components/Message';
 import { ReadingPage } from '../../components/ReadingPage';
 import { RemoveButton } from '../../components/RemoveButton';
@@ -19,11 +19,10 @@ function InstalledGrid({ familyIds }: { familyIds: string[] }): ReactElement {
   const { columns, cardWidth } = useLayout();
   const rows = useMemo(() => inRows(familyIds, columns), [familyIds, columns]);
   return (
-    <FlashList
+    <List
       testID="installed-list"
       data={rows}
       keyExtractor={(row) => row.join()}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item: row }) => (
         <View style={gridRowStyle}>
           {row.map((familyId, column) => (

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LegalText } from '../../components/LegalText';
+import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { useWords } from '../../i18n/format';
@@ -14,7 +14,7 @@ export function OpenSourceScreen(): ReactElement {
   const [opened, setOpened] = useState<(typeof packages)[number]>();
   return (
     <Screen title={t('settings.openSource')}>
-      <FlashList
+      <List
         data={packages}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+
+// In a browser the stack takes a covered screen out of the layout, and its lists lose their place. Under a
+// transparent modal it stays laid out, so Scene hides it instead, from the keyboard too.
+export const PRESENTATION = Platform.OS === 'web' ? 'transparentModal' : 'card';
+
+export function Scene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }) as ViewStyle,
+});
