@@ -59,6 +59,11 @@ export function onDevice(record: Installation | undefined): Placement | undefine
   return record.previous ?? { route: record.route, release: record.release };
 }
 
+export function isPartlyOnDevice(record: Installation): boolean {
+  const release = onDevice(record)?.release;
+  return release !== undefined && !isWhole(release, record.registeredPostscriptNames);
+}
+
 /** The versions that may have fonts on the device, the earlier one first. */
 export function placementsOf(record: Installation): Placement[] {
   return record.previous ? [record.previous, record] : [record];
@@ -102,7 +107,7 @@ export function atRest(record: Installation): Installation | undefined {
   const placement = onDevice(record);
   if (!placement) return undefined;
   const resting = { ...queuedRecord(placement, record.turn, record), previous: null };
-  return isWhole(placement.release, record.registeredPostscriptNames)
-    ? { ...resting, state: 'installed', progress: 1 }
-    : { ...resting, state: 'failed', errorCode: 'incomplete' };
+  return isPartlyOnDevice(record)
+    ? { ...resting, state: 'failed', errorCode: 'incomplete' }
+    : { ...resting, state: 'installed', progress: 1 };
 }

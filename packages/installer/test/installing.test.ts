@@ -56,6 +56,18 @@ describe.each(['pack', 'folder', 'system'] as const)('when registering by the %s
   });
 });
 
+test('a rollback that the system refuses is shown, and finished on return to the app', async () => {
+  const device = await deviceWith('pack');
+  device.faults.register.push('conflict');
+  device.faults.unregister.push('refused');
+  await device.installFully(alpha);
+  expect(device.status(alpha)).toMatchObject({ errorCode: 'conflict', hasFonts: true });
+
+  await device.comeBack();
+  expect(device.status(alpha)).toMatchObject({ errorCode: 'conflict', hasFonts: false });
+  expect(device.fonts()).toEqual([]);
+});
+
 test('an install shows its size, then passes through each state in order', async () => {
   const device = await deviceWith('system');
   expect(device.status(alpha)).toEqual({ kind: 'available', route: 'system', bytes: 200 });

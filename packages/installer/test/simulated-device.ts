@@ -79,6 +79,8 @@ export function simulateDevice(routeIds: RouteId[], latency = () => 1) {
       if (steps > 20_000) throw new Error('The engine never got there.');
       await vi.advanceTimersToNextTimerAsync();
     }
+    // Lets all work reach its next timer, or some would outlive a kill.
+    await vi.advanceTimersByTimeAsync(0);
   }
 
   /** Runs at most `maxSteps`, and tells whether the engine is then idle. */
@@ -99,6 +101,7 @@ export function simulateDevice(routeIds: RouteId[], latency = () => 1) {
     runUntil,
     settle,
     setForeground,
+    isLoaded: () => installer.selectInstallationsLoaded(app.store.getState()),
     records: () => installer.selectInstallations(app.store.getState()),
     status: (latest: Release) => installer.installStatus(record(latest.familyId), latest, app.routes),
     payloadsOf: ({ type }: { type: string }) =>

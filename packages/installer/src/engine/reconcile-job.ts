@@ -1,16 +1,25 @@
 import { removalSucceeded } from '../events';
-import { mayArriveFromSettings, type Installation } from '../installation';
+import { isPartlyOnDevice, mayArriveFromSettings, type Installation } from '../installation';
 import { steps } from '../reducer';
 import { postscriptNamesOf, type Release } from '../release';
 import type { Route } from '../route';
 import type { Context } from './context';
 import { about, reportFailure, reportFonts, reportSuccess } from './reports';
-import { namesIn, readList } from './route-calls';
+import { namesIn, readList, unregister } from './route-calls';
 import { hasArrived, nameOwners, takeStock, versionsOn } from './stock';
 
 // The user can act during every await, so each step reads the records afresh.
 function recordsOn(context: Context, route: Route): Installation[] {
   return context.records().filter((record) => versionsOn(route, record).length > 0);
+}
+
+/** Tries again to remove the part of a failed install that the system would not let go at the time. */
+async function finishRollbacks(context: Context, route: Route): Promise<void> {
+  for (const record of recordsOn(context, route)) {
+    const isFailedInstall =
+      record.state === 'failed' && record.errorCode !== 'incomplete' && !record.previous;
+    if (isFailedInstall && isPartlyOnDevice(record)) await unregister(route, record.release, []);
+  }
 }
 
 async function noticeArrivals(context: Context, route: Route, list: Set<string>): Promise<void> {
@@ -51,6 +60,7 @@ function endWaiting(context: Context, record: Installation): void {
 
 /** Makes the records agree with a route's list. When the list cannot be read, no record is dropped. */
 export async function reconcile(context: Context, route: Route): Promise<void> {
+  await finishRollbacks(context, route);
   const list = await readList(route);
   if (list) {
     await noticeArrivals(context, route, list);

@@ -1,5 +1,5 @@
 import { handedToSettings, installFailed } from '../events';
-import { atRest, onDevice, placementsOf, type Installation } from '../installation';
+import { isPartlyOnDevice, onDevice, placementsOf, type Installation } from '../installation';
 import { steps } from '../reducer';
 import { postscriptNamesOf, styleNamed } from '../release';
 import type { Acquired } from '../route';
@@ -39,7 +39,7 @@ async function conclude(context: Context, record: Installation, result: Registra
 }
 
 async function undoHalfFamily(context: Context, record: Installation): Promise<void> {
-  if (atRest(await recount(context, record))?.errorCode !== 'incomplete') return;
+  if (!isPartlyOnDevice(await recount(context, record))) return;
   await clearFamily(context, record);
   await recount(context, record);
 }

@@ -52,8 +52,11 @@ export function createStagedFiles(context: Context): StagedFiles {
   // What cannot be deleted now is swept at the next launch, so no failure is reported.
   return {
     sweep() {
-      const kept = noteNeeded().map(({ release }) => release);
-      return Promise.allSettled(context.routes.map(async ({ source }) => source.discardAllBut?.(kept)));
+      const needed = noteNeeded();
+      const sweeps = context.routes.map(async ({ id, source }) =>
+        source.discardAllBut?.(needed.filter(({ route }) => route === id).map(({ release }) => release)),
+      );
+      return Promise.allSettled(sweeps);
     },
     strays() {
       const needed = new Set(noteNeeded().map(keyOf));

@@ -36,6 +36,8 @@ export function createFakePlatform(step: Step) {
 
   function checkAsset(_: string, { familyId }: FontStyle) {
     if (!packs.held.has(familyId)) throw new Error(`The pack of ${familyId} is not held`);
+    const hasProfile = [...registrars.profile.fonts.values()].some((font) => font.familyId === familyId);
+    if (hasProfile) throw new Error(`A profile has taken the names of ${familyId}`);
   }
 
   const registrars = {
@@ -127,6 +129,11 @@ export function createFakePlatform(step: Step) {
       if (pendingProfile && (late || Date.now() < pendingProfile.until)) {
         await registrars.profile.registerFonts([], pendingProfile.release);
       }
+      pendingProfile = undefined;
+    },
+    /** A new build takes longer to arrive than a profile stays pending. */
+    updateApp(carried: Release[]) {
+      packs.carried = new Map(carried.map((release) => [release.familyId, release]));
       pendingProfile = undefined;
     },
     purgeCaches() {
