@@ -87,8 +87,8 @@ export const posters: ShelfDefinition = {
   ],
   // prettier-ignore
   exclude: [
-    'Badeen Display', 'Belanosima', 'Boldonse', 'Bungee Color', 'Caesar Dressing', 'Creepster Caps', 'Foldit',
-    'Frijole', 'Geostar Fill', 'Katibeh', 'Nosifer Caps', 'Rationale', 'Ravi Prakash', 'Revalia', 'Road Rage',
-    'Shojumaru',
+    'Alumni Sans Collegiate One SC', 'Badeen Display', 'Belanosima', 'Boldonse', 'Bungee Color',
+    'Caesar Dressing', 'Creepster Caps', 'Foldit', 'Frijole', 'Geostar Fill', 'Katibeh', 'Nosifer Caps',
+    'Rationale', 'Ravi Prakash', 'Revalia', 'Road Rage', 'Shojumaru',
   ],
 };

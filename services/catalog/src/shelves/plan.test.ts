@@ -54,9 +54,10 @@ describe('stocking a shelf', () => {
     expect(placesOfNoto(onShelf('wedding', [...famous, ...others.slice(1)]))).toEqual([0, 1]);
   });
 
-  it('drops empty sections and shelves, and reports the picks that the sources lack', () => {
+  it('drops unused shelves, sections and phrases, and reports the picks that the sources lack', () => {
     const { shelves, missingPicks } = planShelves([family('Creepster')], TODAY);
     expect(shelves).toMatchObject([{ shelf: { id: 'halloween', sections: [{ id: 'horror' }] } }]);
+    expect(Object.keys(shelves[0].shelf.phrases)).toEqual(['en']);
     expect(missingPicks).toContainEqual({ shelf: 'halloween', family: 'Eater' });
     expect(missingPicks).not.toContainEqual({ shelf: 'halloween', family: 'Creepster' });
   });

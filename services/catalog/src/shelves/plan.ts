@@ -1,5 +1,4 @@
 import type { Shelf } from '@letterloft/catalog';
-import { mapValues } from 'es-toolkit';
 import { SHELVES } from '../../curation/shelves';
 import type { ShelfId } from '../../curation/texts/en';
 import type { DescribedFamily } from '../described-family';
@@ -17,7 +16,7 @@ export interface PlannedShelf {
 }
 
 export interface ShelfPlan {
-  /** Without the shelves and sections that no family fills. */
+  /** Without the shelves, sections and phrases that have no family. */
   shelves: PlannedShelf[];
   missingPicks: { shelf: string; family: string }[];
   warnings: string[];
@@ -35,6 +34,9 @@ function planShelf(definition: ListedDefinition, families: readonly Candidate[])
     ...textKeys('section', section.id),
     familyIds: idsOf(members.filter((member) => member.section === section)),
   }));
+  const phrases = Object.entries(definition.phrases).filter(([language]) =>
+    members.some(({ languages }) => languages.includes(language)),
+  );
   return {
     shelf: {
       id,
@@ -43,7 +45,7 @@ function planShelf(definition: ListedDefinition, families: readonly Candidate[])
       audience,
       order,
       colors,
-      phrases: mapValues(definition.phrases, (phrase) => toLine(phrase)),
+      phrases: Object.fromEntries(phrases.map(([language, phrase]) => [language, toLine(phrase)])),
       familyIds: idsOf(members),
       sections: sections.filter(({ familyIds }) => familyIds.length > 0),
     },
