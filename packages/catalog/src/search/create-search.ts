@@ -4,7 +4,8 @@ import { wordsOf } from './fold';
 import { matchQuery } from './match';
 import { rank, type Matches } from './rank';
 import { readQuery } from './read-query';
-import { buildIndex, type SearchIndex } from './search-index';
+import { indexNames, type NameIndex, type SearchIndex } from './search-index';
+import { alphabetOf, indexTerms, type Alphabet } from './terms';
 
 export const MAX_QUERY_LENGTH = 60;
 
@@ -17,13 +18,16 @@ export interface Search {
 
 /** Costs nothing until the first query, which builds the index. */
 export function createSearch(manifest: CatalogManifest): Search {
-  let index: SearchIndex | undefined;
+  let names: NameIndex | undefined;
+  const indexes: Partial<Record<Alphabet, SearchIndex>> = {};
   let latest: { query: string; matches: Matches } | undefined;
 
   function find(query: string): Matches {
     const words = query.trim().length > MAX_QUERY_LENGTH ? [] : wordsOf(query);
     if (words.length === 0) return { tiers: [] };
-    index ??= buildIndex(manifest);
+    const alphabet = alphabetOf(words);
+    names ??= indexNames(manifest);
+    const index = (indexes[alphabet] ??= { ...names, terms: indexTerms(manifest, alphabet) });
     const parts = readQuery(words, index.terms);
     return addGuess(index, parts, matchQuery(index, parts));
   }

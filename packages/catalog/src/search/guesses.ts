@@ -2,7 +2,7 @@ import type { Family } from '../manifest';
 import type { Lexicon } from './lexicon';
 import { matchQuery, matchSubstitute } from './match';
 import { isSure, nonEmpty, SCORES, type Matches } from './rank';
-import { isFiller, isTerm, keyOf, possibleStems, readQuery, withoutFillers, type Part } from './read-query';
+import { isTerm, keyOf, possibleStems, readQuery, withoutFillers, type Part } from './read-query';
 import { byPopularity, type SearchIndex } from './search-index';
 
 /** One idea of what a half-typed or misspelt query was meant to be. */

@@ -6,8 +6,8 @@ import type { Term } from './terms';
 
 export type Test = (family: Family) => boolean;
 
-export function passingAll(families: Family[], tests: Test[]): Family[] {
-  return tests.reduce((left, test) => left.filter(test), families);
+export function passingAll<T>(families: Family[], demands: T[], testOf: (demand: T) => Test): Family[] {
+  return demands.reduce((left, demand) => left.filter(testOf(demand)), families);
 }
 
 function meaningsOf(parts: Part[]): Term[] {
@@ -47,10 +47,7 @@ export function familiesDescribed(index: SearchIndex, parts: Part[]): Family[] {
   const terms = meaningsOf(parts);
   const idsOf = (kind: Term['kind']): string[] =>
     terms.filter((term) => term.kind === kind).map(({ id }) => id);
-  const fitting = passingAll(
-    index.families,
-    terms.map((term) => fits(index, term)),
-  );
+  const fitting = passingAll(index.families, terms, (term) => fits(index, term));
   const shelf = shelves.find(({ id }) => idsOf('shelf').includes(id));
   return sortByLanguage(
     shelf ? inOrderOf(shelf.familyIds, fitting) : fitting,
@@ -62,8 +59,5 @@ export function familiesDescribed(index: SearchIndex, parts: Part[]): Family[] {
 export function lookAlikes(index: SearchIndex, { familyIds }: Substitute, otherParts: Part[]): Family[] {
   const listed = index.families.filter((family) => familyIds.includes(family.id));
   const needs = meaningsOf(otherParts).filter(({ kind }) => kind === 'language' || kind === 'script');
-  return passingAll(
-    inOrderOf(familyIds, listed),
-    needs.map((term) => fits(index, term)),
-  );
+  return passingAll(inOrderOf(familyIds, listed), needs, (term) => fits(index, term));
 }

@@ -35,25 +35,14 @@ export function matchWords(index: SearchIndex, parts: Part[]): WordMatches {
     const orCredits: Test = (family) => credits.includes(family.designer) || namesOrDescribes(family);
     return { part, holders, credits, names, namesOrDescribes, orCredits };
   });
-  const candidates = Array.from(
-    (readings.find(({ part }) => !isTerm(part)) ?? readings.find(({ part }) => !onlyDescribes(part)))
-      ?.holders ?? [],
-  );
+  // One part has to be in the name, or the query would be a description.
+  const nameWord =
+    readings.find(({ part }) => !isTerm(part)) ?? readings.find(({ part }) => !onlyDescribes(part));
+  const candidates = Array.from(nameWord?.holders ?? []);
   const namesDesigner = readings.some(({ part, credits }) => !isTerm(part) && credits.length > 0);
   return {
-    named: passingAll(
-      candidates,
-      readings.map((reading) => reading.names),
-    ),
-    namedAndDescribed: passingAll(
-      candidates,
-      readings.map((reading) => reading.namesOrDescribes),
-    ),
-    credited: namesDesigner
-      ? passingAll(
-          families,
-          readings.map((reading) => reading.orCredits),
-        )
-      : [],
+    named: passingAll(candidates, readings, (reading) => reading.names),
+    namedAndDescribed: passingAll(candidates, readings, (reading) => reading.namesOrDescribes),
+    credited: namesDesigner ? passingAll(families, readings, (reading) => reading.orCredits) : [],
   };
 }

@@ -1,11 +1,11 @@
 import type { CatalogManifest, Family } from '../manifest';
 import { forEachFolded } from './fold';
 import { Lexicon } from './lexicon';
-import { indexTerms, type Term } from './terms';
+import type { Term } from './terms';
 
 export type Substitute = CatalogManifest['substitutes'][number];
 
-export interface SearchIndex {
+export interface NameIndex {
   manifest: CatalogManifest;
   /** The most popular first. */
   families: Family[];
@@ -17,6 +17,9 @@ export interface SearchIndex {
   /** The credits that hold each word. */
   designerWords: Lexicon<string>;
   substitutes: Lexicon<Substitute>;
+}
+
+export interface SearchIndex extends NameIndex {
   terms: Lexicon<Term>;
 }
 
@@ -24,7 +27,7 @@ export function byPopularity(families: readonly Family[]): Family[] {
   return families.slice().sort((a, b) => b.popularity - a.popularity);
 }
 
-export function buildIndex(manifest: CatalogManifest): SearchIndex {
+export function indexNames(manifest: CatalogManifest): NameIndex {
   const families = byPopularity(manifest.families);
   const names = new Lexicon<Family>();
   const aliases = new Lexicon<Family>();
@@ -58,14 +61,5 @@ export function buildIndex(manifest: CatalogManifest): SearchIndex {
     (words, substitute) => substitutes.add(words.join(''), substitute),
   );
 
-  return {
-    manifest,
-    families,
-    names,
-    aliases,
-    nameWords,
-    designerWords,
-    substitutes,
-    terms: indexTerms(manifest),
-  };
+  return { manifest, families, names, aliases, nameWords, designerWords, substitutes };
 }

@@ -1,5 +1,5 @@
 import { scriptNameKey } from '../catalog-text';
-import { normalizeLanguage } from '../language-tags';
+import { normalizeLanguage, scriptOfLanguage } from '../language-tags';
 import type { CatalogManifest } from '../manifest';
 import { foldLetters, forEachFolded } from './fold';
 import { Lexicon } from './lexicon';
@@ -14,11 +14,25 @@ export interface Term {
   wordLanguage: string;
 }
 
-function addVocabularies(terms: Lexicon<Term>): void {
+/** Terms cost the most to index, and a query needs only English and the half that is written as it is. */
+export type Alphabet = 'latin' | 'other';
+
+export function alphabetOf(words: string[]): Alphabet {
+  return /[^a-z0-9]/.test(words.join('')) ? 'other' : 'latin';
+}
+
+function writtenIn<T>(alphabet: Alphabet, byLocale: Record<string, T>): [language: string, value: T][] {
+  return Object.entries(byLocale)
+    .map(([locale, value]): [string, T] => [normalizeLanguage(locale), value])
+    .filter(
+      ([language]) => language === 'en' || (scriptOfLanguage(language) === 'Latn') === (alphabet === 'latin'),
+    );
+}
+
+function addVocabularies(terms: Lexicon<Term>, alphabet: Alphabet): void {
   const meanings: Term[] = [];
   const lists: string[] = [];
-  for (const [locale, vocabulary] of Object.entries(VOCABULARIES)) {
-    const wordLanguage = normalizeLanguage(locale);
+  for (const [wordLanguage, vocabulary] of writtenIn(alphabet, VOCABULARIES)) {
     const collect = (kind: Term['kind'], listsById: Record<string, string> = {}): void =>
       Object.keys(listsById).forEach((id) => {
         meanings.push({ kind, id, wordLanguage });
@@ -38,12 +52,16 @@ interface Titled extends Pick<Term, 'kind' | 'id'> {
   textKey: string;
 }
 
-function addTitles(terms: Lexicon<Term>, texts: CatalogManifest['texts'], titled: Titled[]): void {
-  for (const [locale, titles] of Object.entries(texts)) {
-    const wordLanguage = normalizeLanguage(locale);
+function addTitles(
+  terms: Lexicon<Term>,
+  alphabet: Alphabet,
+  { texts }: CatalogManifest,
+  titled: Titled[],
+): void {
+  for (const [wordLanguage, titles] of writtenIn(alphabet, texts)) {
     forEachFolded(
       // Most rare scripts have only their English name.
-      titled.filter(({ textKey }) => locale === 'en' || titles[textKey] !== texts.en?.[textKey]),
+      titled.filter(({ textKey }) => wordLanguage === 'en' || titles[textKey] !== texts.en?.[textKey]),
       ({ textKey }) => titles[textKey] ?? '',
       (words, { kind, id }) => terms.add(words.join(''), { kind, id, wordLanguage }),
     );
@@ -62,7 +80,7 @@ function titledScripts({ texts }: CatalogManifest): Titled[] {
  * A word with several meanings has the one added first. A shelf newer than the app leads,
  * so that a Birthday shelf would take over a word that the vocabulary can only call playful.
  */
-export function indexTerms(manifest: CatalogManifest): Lexicon<Term> {
+export function indexTerms(manifest: CatalogManifest, alphabet: Alphabet): Lexicon<Term> {
   const shelves = manifest.shelves.map(({ id, titleKey }): Titled => ({
     kind: id in en.styles ? 'style' : 'shelf',
     id,
@@ -72,10 +90,11 @@ export function indexTerms(manifest: CatalogManifest): Lexicon<Term> {
   const terms = new Lexicon<Term>();
   addTitles(
     terms,
-    manifest.texts,
+    alphabet,
+    manifest,
     shelves.filter((shelf) => !isKnown(shelf)),
   );
-  addVocabularies(terms);
-  addTitles(terms, manifest.texts, [...shelves.filter(isKnown), ...titledScripts(manifest)]);
+  addVocabularies(terms, alphabet);
+  addTitles(terms, alphabet, manifest, [...shelves.filter(isKnown), ...titledScripts(manifest)]);
   return terms;
 }

@@ -2,15 +2,18 @@ import { expect, it } from 'vitest';
 import { STYLE_TAGS } from '../../style-tags';
 import { wordsOf } from '../fold';
 import { readQuery } from '../read-query';
-import { indexTerms } from '../terms';
+import { alphabetOf, indexTerms } from '../terms';
 import { VOCABULARIES } from '../vocabulary';
 import { ALSO_IN_NAMES } from '../vocabulary/en';
 
-const terms = indexTerms({ texts: {}, shelves: [] });
-const meaningOf = (query) =>
-  readQuery(wordsOf(query), terms)
-    .map((part) => part.terms[0]?.id)
-    .join(' + ');
+const manifest = { texts: {}, shelves: [] };
+const terms = { latin: indexTerms(manifest, 'latin'), other: indexTerms(manifest, 'other') };
+
+function meaningOf(query) {
+  const words = wordsOf(query);
+  const parts = readQuery(words, terms[alphabetOf(words)]);
+  return parts.map((part) => part.terms[0]?.id).join(' + ');
+}
 
 it.each(Object.entries(VOCABULARIES))('reads every word of %s with its own meaning', (_, vocabulary) => {
   const { filler, styles, shelves, languages, scripts } = vocabulary;
