@@ -10,6 +10,8 @@ import { Lettering } from './Lettering';
 import { SLOTS } from './lettering-fit';
 import { Tappable } from './Tappable';
 
+const ONE_LINE_CAPTION_WIDTH = 340;
+
 interface Props {
   family: Family;
   width: number;
@@ -31,18 +33,19 @@ export function FamilyCard({
   control,
   onPress,
 }: Props): ReactElement {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const { colors } = useTheme();
   const maxWidth = width - CARD_INSETS;
   const facts = [
-    family.name,
     ...(family.kanaOnly ? [t('shelf.kanaOnly')] : []),
     t('common.styles', { count: family.styles.length }),
+    format.size(family.totalBytes),
   ];
+  const caption = width < ONE_LINE_CAPTION_WIDTH ? [[family.name], facts] : [[family.name, ...facts]];
   return (
     <Card testID={`family-${family.id}`} style={{ width }}>
       <Tappable
-        label={(remark ? [...facts, remark] : facts).join(', ')}
+        label={[family.name, ...facts, ...(remark ? [remark] : [])].join(', ')}
         onPress={onPress}
         style={styles.content}
       >
@@ -58,7 +61,11 @@ export function FamilyCard({
           />
         ))}
         {children}
-        <Facts facts={facts} numberOfLines={2} style={styles.caption} />
+        <View style={styles.caption}>
+          {caption.map((line, index) => (
+            <Facts key={index} facts={line} numberOfLines={2 / caption.length} />
+          ))}
+        </View>
       </Tappable>
       <View style={styles.control}>{control}</View>
     </Card>
@@ -66,7 +73,7 @@ export function FamilyCard({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16 },
-  caption: { marginTop: 'auto', paddingTop: 4, marginEnd: TOUCH_TARGET - 12 },
+  content: { flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 8 },
+  caption: { marginTop: 'auto', minHeight: 36, justifyContent: 'center', marginEnd: TOUCH_TARGET - 12 },
   control: { position: 'absolute', end: 4, bottom: 4 },
 });
