@@ -1,5 +1,6 @@
 import { Presets, SingleBar } from 'cli-progress';
 
+/** The last call has `done` equal to `total`, also when the work ends early. */
 export type ProgressListener = (done: number, total: number) => void;
 
 /** Draws a bar on a terminal, and a line every few seconds elsewhere. */
@@ -16,7 +17,7 @@ export function progressBar(): ProgressListener {
     Presets.shades_classic,
   );
   return (done, total) => {
-    if (done === 0) bar.start(total, 0);
+    if (done === 0 && total > 0) bar.start(total, 0);
     bar.update(done);
     if (done === total) bar.stop();
   };

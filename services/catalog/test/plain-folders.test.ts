@@ -2,6 +2,7 @@ import { symlinkSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { runChecks } from '../src/checks/run-checks';
+import { readTables, withoutTables, writeTables } from '../src/fonts/sfnt';
 import { planFamilies } from '../src/plan/plan-families';
 import { readSources } from '../src/sources/read-sources';
 import { folderOf, googleFamily, type Files } from './built-catalog';
@@ -10,6 +11,11 @@ import { ofl, packageFolder, packageFont, packageLicense, staticFont, variableFo
 const LICENSE = ofl('Copyright 2020 The Alder Project Authors');
 const alder = { 'Alder-Regular.ttf': staticFont('Alder'), 'OFL.txt': LICENSE };
 const variableAlder = variableFont(staticFont('Alder'), { wght: [400, 400, 700] });
+
+function withZeroedOutlines(font: Buffer) {
+  readTables(font).get('glyf')?.fill(0, 1000, 2000);
+  return font;
+}
 
 async function plan(...sources: (Files | string)[]) {
   const folders = sources.map((source) => (typeof source === 'string' ? source : folderOf(source)));
@@ -79,6 +85,11 @@ test.each<[string, Files, RegExp]>([
     { 'Alder-Bold.ttf': staticFont('Alder', 'Bold').subarray(0, 9000) },
     /Alder-Bold.ttf .* cut short/,
   ],
+  [
+    'overwritten outlines',
+    { 'Alder-Bold.ttf': withZeroedOutlines(staticFont('Alder', 'Bold')) },
+    /glyf table is damaged/,
+  ],
   ['a page saved as a font', { 'Alder-Bold.ttf': '<html>' }, /not a TrueType or OpenType font/],
   [
     'a path for a name',
@@ -104,6 +115,23 @@ test.each<[string, Files, RegExp]>([
 
 test('says so when a family comes only as web fonts', async () => {
   expect((await plan({ 'Birch-Bold.woff2': 'wOF2' })).reasons.Birch).toMatch(/WOFF2 web font/);
+});
+
+test('says so when a family comes only as a variable OTF', async () => {
+  const tables = withoutTables(readTables(variableAlder), ['glyf', 'loca', 'gvar']).set(
+    'CFF2',
+    Buffer.alloc(8),
+  );
+  expect((await plan({ 'Alder.otf': writeTables(tables), 'OFL.txt': LICENSE })).reasons.Alder).toMatch(
+    /variable OTF/,
+  );
+});
+
+test('does not call a variable family by its default weight', async () => {
+  const font = variableFont(staticFont('Alder Light'), { wght: [300, 300, 400] });
+  expect((await plan({ 'Alder.ttf': font, 'OFL.txt': LICENSE })).styles).toEqual({
+    alder: ['Light', 'Regular'],
+  });
 });
 
 test('publishes a reserved name from the static folder alone', async () => {

@@ -7,6 +7,7 @@ import { hasDistinctStyles } from './has-distinct-styles';
 import { hasOneFamilyName } from './has-one-family-name';
 import { hasOpenLicense } from './has-open-license';
 import { hasReadableFiles } from './has-readable-files';
+import { hasStaticStyles } from './has-static-styles';
 import { hasUniquePostscriptNames } from './has-unique-postscript-names';
 import { hasValidNames } from './has-valid-names';
 import { respectsReservedName } from './respects-reserved-name';
@@ -15,6 +16,7 @@ const CHECKS: FamilyCheck[] = [
   hasReadableFiles,
   hasOpenLicense,
   respectsReservedName,
+  hasStaticStyles,
   hasOneFamilyName,
   hasDistinctStyles,
   hasValidNames,

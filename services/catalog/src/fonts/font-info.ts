@@ -1,7 +1,7 @@
 import { glyphOffsets } from './glyph-data';
 import { MACINTOSH, NAME, namesOf, readNameRecords, type NameRecord } from './name-table';
-import { readTables, requireTable, type Tables } from './sfnt';
-import { parseStyleName } from './style-name';
+import { readTables, requireTable, verifyChecksums, type Tables } from './sfnt';
+import { parseStyleName, STANDARD_WEIGHTS } from './style-name';
 
 /** A value for each axis, by tag. */
 export type AxisPosition = Record<string, number>;
@@ -53,6 +53,13 @@ function readDesignSpace(fvar: Buffer, names: NameRecord[]): DesignSpace {
   return { axes, namedInstances: namedInstances.filter(({ name }) => name) };
 }
 
+/** Older variable fonts call the whole family by their default style, as in `Montserrat Thin`. */
+function withoutDefaultWeight(familyName: string, { axes }: DesignSpace): string {
+  const byDefault = axes.find(({ tag }) => tag === 'wght')?.default;
+  const standard = STANDARD_WEIGHTS.find(({ weight }) => weight === byDefault);
+  return standard ? familyName.replace(new RegExp(` ${standard.name}$`), '') : familyName;
+}
+
 function outlinesOf(tables: Tables): FontInfo['outlines'] {
   const outlines = (['glyf', 'CFF ', 'CFF2'] as const).find((tag) => tables.has(tag));
   if (!outlines) throw new Error('it has no outlines');
@@ -63,6 +70,7 @@ function outlinesOf(tables: Tables): FontInfo['outlines'] {
 
 /** Throws an Error whose message completes "The font cannot be read: ". */
 export function readFontInfo(font: Buffer): FontInfo {
+  verifyChecksums(font, ['cmap', 'glyf', 'gvar', 'CFF ']);
   const tables = readTables(font);
   for (const tag of ['cmap', 'hhea', 'hmtx', 'maxp', 'post']) requireTable(tables, tag);
   const os2 = requireTable(tables, 'OS/2');
@@ -78,9 +86,10 @@ export function readFontInfo(font: Buffer): FontInfo {
   const [styleName = 'Regular'] = names(NAME.style, NAME.legacyStyle);
   const style = parseStyleName(styleName);
   const weightClass = Math.min(900, Math.max(100, Math.round(os2.readUInt16BE(4) / 100) * 100));
+  const designSpace = fvar && readDesignSpace(fvar, records);
 
   return {
-    familyName,
+    familyName: designSpace ? withoutDefaultWeight(familyName, designSpace) : familyName,
     localNames: otherNames.filter((name) => name !== familyName),
     styleName,
     // The name comes first: many a Thin has the weight class 250, to stop old Windows from smearing it.
@@ -94,6 +103,6 @@ export function readFontInfo(font: Buffer): FontInfo {
     designer: names(NAME.designer, NAME.manufacturer)[0] ?? '',
     licenseNotice: [...names(NAME.license), ...names(NAME.licenseUrl)].join(' '),
     panose: [...os2.subarray(32, 42)],
-    designSpace: fvar && readDesignSpace(fvar, records),
+    designSpace,
   };
 }

@@ -12,8 +12,7 @@ const OTHER_FORMATS: Record<string, string> = {
   ttcf: 'a font collection',
 };
 
-/** The tables are views of `font`, so copy one before changing it. */
-export function readTables(font: Buffer): Tables {
+function readDirectory(font: Buffer): { tag: string; sum: number; table: Buffer }[] {
   const signature = font.toString('latin1', 0, 4);
   if (![TRUETYPE, 'true', 'OTTO'].includes(signature)) {
     throw new Error(`it is ${OTHER_FORMATS[signature] ?? 'not a TrueType or OpenType font'}`);
@@ -22,12 +21,23 @@ export function readTables(font: Buffer): Tables {
     if (start + length > font.length) throw new Error('it is cut short');
     return font.subarray(start, start + length);
   };
-  return new Map(
-    Array.from({ length: slice(4, 2).readUInt16BE() }, (_, index) => {
-      const record = slice(HEADER_BYTES + index * RECORD_BYTES, RECORD_BYTES);
-      return [record.toString('latin1', 0, 4), slice(record.readUInt32BE(8), record.readUInt32BE(12))];
-    }),
+  return Array.from({ length: slice(4, 2).readUInt16BE() }, (_, index) => {
+    const record = slice(HEADER_BYTES + index * RECORD_BYTES, RECORD_BYTES);
+    const table = slice(record.readUInt32BE(8), record.readUInt32BE(12));
+    return { tag: record.toString('latin1', 0, 4), sum: record.readUInt32BE(4), table };
+  });
+}
+
+/** The tables are views of `font`, so copy one before changing it. */
+export function readTables(font: Buffer): Tables {
+  return new Map(readDirectory(font).map(({ tag, table }) => [tag, table]));
+}
+
+export function verifyChecksums(font: Buffer, tags: readonly string[]): void {
+  const damaged = readDirectory(font).find(
+    ({ tag, sum, table }) => tags.includes(tag) && checksum(table) !== sum,
   );
+  if (damaged) throw new Error(`its ${damaged.tag.trim()} table is damaged`);
 }
 
 export function requireTable(tables: Tables, tag: string): Buffer {
@@ -55,8 +65,9 @@ const padded = (length: number): number => Math.ceil(length / 4) * 4;
 
 function checksum(bytes: Buffer): number {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  let sum = 0;
-  for (let at = 0; at < bytes.length; at += 4) sum = (sum + view.getInt32(at)) | 0;
+  const whole = bytes.length - (bytes.length % 4);
+  let sum = Buffer.concat([bytes.subarray(whole)], 4).readInt32BE();
+  for (let at = 0; at < whole; at += 4) sum = (sum + view.getInt32(at)) | 0;
   return sum >>> 0;
 }
 
@@ -82,7 +93,7 @@ export function writeTables(tables: Tables): Buffer {
     }
     const record = font.subarray(HEADER_BYTES + index * RECORD_BYTES);
     record.write(tag, 'latin1');
-    record.writeUInt32BE(checksum(font.subarray(offset, offset + padded(table.length))), 4);
+    record.writeUInt32BE(checksum(font.subarray(offset, offset + table.length)), 4);
     record.writeUInt32BE(offset, 8);
     record.writeUInt32BE(table.length, 12);
     offset += padded(table.length);

@@ -57,8 +57,8 @@ function planFamily(
   const reservedName = uniq(notices)
     .flatMap(reservedNamesIn)
     .find((reserved) => binds(reserved, name));
-  const instantiable = reservedName ? [] : (variable?.fonts.filter((font) => font.designSpace) ?? []);
-  const fonts = [...staticsOf(best), ...instantiable];
+  const instantiable = variable?.fonts.filter((font) => font.designSpace && font.outlines === 'glyf') ?? [];
+  const fonts = [...staticsOf(best), ...(reservedName ? [] : instantiable)];
 
   return {
     ...best,

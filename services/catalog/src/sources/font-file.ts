@@ -7,6 +7,7 @@ import { messageOf, type Problem } from '../problem';
 
 export interface FontFile extends FontInfo {
   path: string;
+  size: number;
   sha256: string;
 }
 
@@ -23,7 +24,8 @@ async function readFontFile(path: string): Promise<FontFile | UnreadableFont> {
     const bytes = await readFile(path);
     const info = readFontInfo(bytes);
     // Unlike createHash, this runs off the main thread, and hashing is most of an unchanged rebuild.
-    return { ...info, path, sha256: Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex') };
+    const sha256 = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
+    return { ...info, path, size: bytes.length, sha256 };
   } catch (error) {
     const cause = error instanceof RangeError ? 'one of its tables is damaged' : messageOf(error);
     return {

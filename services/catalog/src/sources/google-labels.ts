@@ -23,10 +23,18 @@ function distanceFromRegular(position: string): number {
   return offset('wght', 400) + offset('wdth', 100);
 }
 
+// A spreadsheet may have saved the file.
+const CSV_OPTIONS = {
+  delimiter: [',', ';', '\t'],
+  skip_records_with_empty_values: true,
+  skip_empty_lines: true,
+  trim: true,
+};
+
 function parseTags(text: string): Label[] {
-  const rows = parseCsv(text, { skip_records_with_empty_values: true, skip_empty_lines: true, trim: true })
+  const rows = parseCsv(text, CSV_OPTIONS)
     .map(([family = '', position = '', tag = '', score = '']) => {
-      if (!tag.startsWith('/') || !/^\d+(\.\d+)?$/.test(score)) {
+      if (!tag.startsWith('/') || !score || !Number.isFinite(Number(score))) {
         throw new Error(`the row that starts "${family}" is not family, axis position, tag, score`);
       }
       return { family, tag, score: Number(score), distance: distanceFromRegular(position) };

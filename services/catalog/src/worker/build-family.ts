@@ -23,7 +23,7 @@ export interface BuiltFamily extends Pick<Family, 'styles' | 'totalBytes' | 'ver
 }
 
 export interface Refusal extends Problem {
-  check: string;
+  check: 'draws-cleanly' | 'has-usable-fonts';
 }
 
 function publishFamily(

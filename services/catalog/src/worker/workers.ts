@@ -7,7 +7,7 @@ import { sha256 } from '../hash';
 import { isPublished, writeAtomically } from '../publish/site-files';
 import type { JobOf, Outcome, ResultOf, TaskName } from './tasks';
 
-/** Each thread can hold a whole CJK family, and a build should stay under 2 GB. */
+/** Each thread takes about 250 MB, and a build should stay under 2 GB. */
 const MAX_THREADS = 4;
 
 /** Runs jobs on worker threads, and remembers each result for as long as its job and the code stay the same. */
@@ -81,7 +81,9 @@ export class Workers {
     }
   }
 
+  /** Ends the threads. A later job starts new ones. */
   async stop(): Promise<void> {
     await this.pool?.destroy();
+    this.pool = undefined;
   }
 }
