@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { button, openTab } from './support/user-steps';
 
 const field = (page) => page.getByRole('searchbox');
-const recent = (page) => row(page, 'Recent searches').getByRole('button').filter({ hasNotText: 'Clear' });
+const recent = (page) => row(page, 'Recent searches').getByRole('button');
 
 async function search(page, query) {
   await field(page).fill(query);
@@ -26,7 +26,7 @@ test('check 4: “script” lists the scripts and nothing else, and an empty que
   expect(new Set(await everyFamilyInGrid(page, catalog))).toEqual(new Set(scripts));
 
   await button(page, 'Clear text').click();
-  await expect(recent(page)).toContainText(['script']);
+  await expect(recent(page)).toHaveText(['script']);
 });
 
 test('typing searches after a pause of 300 ms, and only a search that was used is remembered', async ({
@@ -45,7 +45,7 @@ test('typing searches after a pause of 300 ms, and only a search that was used i
   await card(page, 'montserrat').click();
   await page.reload();
   await openTab(page, 'Search');
-  await expect(recent(page)).toHaveText([/^montserat/]);
+  await expect(recent(page)).toHaveText(['montserat']);
   await button(page, 'Clear').click();
   await expect(recent(page)).toHaveCount(0);
 });

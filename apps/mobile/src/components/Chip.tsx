@@ -33,7 +33,7 @@ export function Chip({ label, onPress, selected = false, role = 'button', icon }
           },
         ]}
       >
-        <Text variant="detail" color={ink}>
+        <Text variant="detail" color={ink} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {icon && <Icon name={icon} size={16} color={colors[ink]} />}
@@ -43,7 +43,8 @@ export function Chip({ label, onPress, selected = false, role = 'button', icon }
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET, paddingVertical: 4 },
+  target: { minWidth: TOUCH_TARGET, maxWidth: 288, paddingVertical: 4 },
+  label: { flexShrink: 1 },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

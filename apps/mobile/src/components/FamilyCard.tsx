@@ -36,16 +36,13 @@ export function FamilyCard({
   const { t, format } = useWords();
   const { colors } = useTheme();
   const maxWidth = width - CARD_INSETS;
-  const facts = [
-    ...(family.kanaOnly ? [t('shelf.kanaOnly')] : []),
-    t('common.styles', { count: family.styles.length }),
-    format.size(family.totalBytes),
-  ];
-  const caption = width < ONE_LINE_CAPTION_WIDTH ? [[family.name], facts] : [[family.name, ...facts]];
+  const identity = family.kanaOnly ? [family.name, t('shelf.kanaOnly')] : [family.name];
+  const facts = [t('common.styles', { count: family.styles.length }), format.size(family.totalBytes)];
+  const caption = width < ONE_LINE_CAPTION_WIDTH ? [identity, facts] : [[...identity, ...facts]];
   return (
     <Card testID={`family-${family.id}`} style={{ width }}>
       <Tappable
-        label={[family.name, ...facts, ...(remark ? [remark] : [])].join(', ')}
+        label={[...identity, ...facts, ...(remark ? [remark] : [])].join(', ')}
         onPress={onPress}
         style={styles.content}
       >

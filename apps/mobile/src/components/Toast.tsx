@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWords } from '../i18n/format';
 import { CONTROL_RADIUS, GAP, MARGIN, useTheme } from '../theme/theme';
 import { useAnnouncement } from './Announcement';
 import type { Action } from './Button';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
+interface Props {
+  text: string;
+  action?: Action & { onDismiss: () => void };
+}
+
 /** Floats above the bottom edge of its parent. It stays mounted when empty, as live regions must. */
-export function Toast({ text, action }: { text: string; action?: Action }): ReactElement {
+export function Toast({ text, action }: Props): ReactElement {
+  const { t } = useWords();
   const { colors } = useTheme();
   useAnnouncement(text);
   return (
@@ -17,7 +25,18 @@ export function Toast({ text, action }: { text: string; action?: Action }): Reac
           <Text variant="detail" color="paper" style={styles.text}>
             {text}
           </Text>
-          {action && <TextButton {...action} color="accentTint" />}
+          {action && (
+            <View style={styles.buttons}>
+              <TextButton {...action} color="accentTint" />
+              <IconButton
+                label={t('common.close')}
+                icon="x"
+                size={18}
+                color={colors.paper}
+                onPress={action.onDismiss}
+              />
+            </View>
+          )}
         </View>
       )}
     </View>
@@ -42,6 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: MARGIN,
     borderRadius: CONTROL_RADIUS,
   },
+  buttons: { flexDirection: 'row', marginEnd: -GAP },
   untouchable: { pointerEvents: 'none' },
   text: { flex: 1, paddingVertical: GAP },
 });

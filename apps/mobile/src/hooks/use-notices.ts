@@ -9,7 +9,7 @@ const TOAST_MS = 4000;
 /** A failure has a sentence to read and a button to reach. */
 const FAILURE_TOAST_MS = 10_000;
 
-export type OpenToast = ToastNotice & { retry: () => void };
+export type OpenToast = ToastNotice & { retry: () => void; close: () => void };
 
 export function useToast(): OpenToast | undefined {
   const dispatch = useAppDispatch();
@@ -26,10 +26,8 @@ export function useToast(): OpenToast | undefined {
   return (
     toast && {
       ...toast,
-      retry: () => {
-        dispatch(toastClosed());
-        dispatch(askToInstall(toast));
-      },
+      retry: () => dispatch(askToInstall(toast)),
+      close: () => dispatch(toastClosed()),
     }
   );
 }

@@ -1,6 +1,7 @@
 import {
   handedToSettings,
   installFailed,
+  installRequested,
   installSucceeded,
   removalRefused,
   removalSucceeded,
@@ -57,6 +58,9 @@ export const noticesSlice = createSlice({
           ...payload,
           kind: payload.to === 'install' ? 'finishInSettings' : 'removeInSettings',
         };
+      })
+      .addCase(installRequested, (state, { payload }) => {
+        if (state.toast?.familyId === payload.familyId) state.toast = undefined;
       })
       .addCase(installSucceeded, (state, { payload }) => {
         state.toast = { ...payload, kind: 'installed' };

@@ -2,12 +2,15 @@ import type { Family, Shelf } from '@letterloft/catalog';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Carousel } from '../../components/Carousel';
+import { SLOTS } from '../../components/lettering-fit';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useCardLines } from '../../hooks/use-card-lines';
 import { CatalogCard } from './CatalogCard';
 
 export const ROW_CARD_WIDTH = 236;
 export const ROW_LENGTH = 12;
+
+const LINE_ROOM = <View style={{ height: SLOTS.line.height }} />;
 
 interface Props {
   title: string;
@@ -21,14 +24,19 @@ interface Props {
 export function FamilyRow({ title, description, families, shelf, onSeeAll }: Props): ReactElement | null {
   const linesOf = useCardLines({ shelf, most: 1 });
   if (families.length === 0) return null;
+  const shown = families.slice(0, ROW_LENGTH);
+  // A card that mounts later must not make the row taller.
+  const lineRoom = shown.some((family) => linesOf(family).length > 0) ? LINE_ROOM : undefined;
   return (
     <View role="group" aria-label={title} style={styles.row}>
       <SectionHeading title={title} description={description} onPress={onSeeAll} />
       <Carousel
-        items={families.slice(0, ROW_LENGTH)}
+        items={shown}
         itemWidth={ROW_CARD_WIDTH}
         renderItem={(family) => (
-          <CatalogCard key={family.id} family={family} width={ROW_CARD_WIDTH} linesOf={linesOf} />
+          <CatalogCard key={family.id} family={family} width={ROW_CARD_WIDTH} linesOf={linesOf}>
+            {linesOf(family).length === 0 && lineRoom}
+          </CatalogCard>
         )}
       />
     </View>

@@ -43,7 +43,7 @@ export function CharacterGrids({ family, cardWidth }: { family: Family; cardWidt
         </View>
       )}
       <Section>
-        <Card style={[styles.card, !grid && { minHeight: width }]}>
+        <Card style={[styles.card, !grid && { minHeight: width * 0.6 }]}>
           {grid ? (
             <CatalogImage
               url={grid.image.url}

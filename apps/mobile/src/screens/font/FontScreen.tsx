@@ -13,8 +13,19 @@ import { CharacterGrids } from './CharacterGrids';
 import { FontHeader } from './FontHeader';
 import { StyleList } from './StyleList';
 
-function Specimen({ family }: { family: Family }): ReactElement {
+function RelatedRows({ family }: { family: Family }): ReactElement {
   const { t } = useWords();
+  return (
+    <>
+      <FamilyRow title={t('font.pairsWith')} families={useFamilies(family.pairsWith)} />
+      <FamilyRow title={t('font.looksLike')} families={useFamilies(family.similarTo)} />
+    </>
+  );
+}
+
+function Specimen({ family }: { family: Family }): ReactElement {
+  // Only the details say how tall the character grid is, so what stands below it waits for them.
+  const { details, failed } = useFamilyDetails(family);
   const { columns, contentWidth } = useLayout();
   const sideBySide = columns > 1;
   const cardWidth = sideBySide ? contentWidth / 2 - MARGIN : contentWidth;
@@ -29,8 +40,7 @@ function Specimen({ family }: { family: Family }): ReactElement {
           <CharacterGrids family={family} cardWidth={cardWidth} />
         </View>
       </View>
-      <FamilyRow title={t('font.pairsWith')} families={useFamilies(family.pairsWith)} />
-      <FamilyRow title={t('font.looksLike')} families={useFamilies(family.similarTo)} />
+      {(details || failed) && <RelatedRows family={family} />}
     </>
   );
 }

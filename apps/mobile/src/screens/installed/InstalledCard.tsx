@@ -39,7 +39,7 @@ function Actions(install: Install): ReactElement {
   const { name, status } = install;
   if (!canInstall(status) && !canRemove(status)) return <InstallControl {...install} />;
   return (
-    <>
+    <View style={styles.actions}>
       {canInstall(status) && (
         <TextButton
           label={t(status.kind === 'failed' ? 'status.retryNamed' : 'status.updateNamed', { name })}
@@ -57,7 +57,7 @@ function Actions(install: Install): ReactElement {
           onPress={install.cancel}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: MARGIN,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', columnGap: 24 },
   standing: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
 });

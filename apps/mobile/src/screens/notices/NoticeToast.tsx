@@ -29,7 +29,12 @@ export function NoticeToast(): ReactElement | null {
   if (!useIsFocused()) return null;
   const retry =
     toast?.kind === 'failed'
-      ? { label: t('status.retryNamed', { name: toast.name }), text: t('common.retry'), onPress: toast.retry }
+      ? {
+          label: t('status.retryNamed', { name: toast.name }),
+          text: t('common.retry'),
+          onPress: toast.retry,
+          onDismiss: toast.close,
+        }
       : undefined;
   return <Toast text={toast ? sentenceOf(t, toast) : ''} action={retry} />;
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Row';
-import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
@@ -12,8 +10,26 @@ import { MARGIN } from '../../theme/theme';
 import { AllFontsLink } from '../cards/AllFontsLink';
 import { CHIP_STYLES } from './style-chips';
 
+interface Props {
+  onSearch: (query: string) => void;
+}
+
+function QueryChips({
+  label,
+  queries,
+  onSearch,
+}: Props & { label: string; queries: string[] }): ReactElement {
+  return (
+    <View role="group" aria-label={label} style={styles.chips}>
+      {queries.map((query) => (
+        <Chip key={query} label={query} onPress={() => onSearch(query)} />
+      ))}
+    </View>
+  );
+}
+
 /** What Search shows before there is a query. */
-export function SearchStart({ onSearch }: { onSearch: (query: string) => void }): ReactElement {
+export function SearchStart({ onSearch }: Props): ReactElement {
   const { t } = useWords();
   const { recent, clear } = useRecentQueries();
   const search = (query: string): void => {
@@ -26,16 +42,8 @@ export function SearchStart({ onSearch }: { onSearch: (query: string) => void })
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.page}
     >
-      <Section title={t('search.byStyle')}>
-        <View role="group" aria-label={t('search.byStyle')} style={styles.chips}>
-          {CHIP_STYLES.map((tag) => t(`style.${tag}`)).map((label) => (
-            <Chip key={label} label={label} onPress={() => search(label)} />
-          ))}
-        </View>
-      </Section>
-      <AllFontsLink />
       {recent.length > 0 && (
-        <View role="group" aria-label={t('search.recent')}>
+        <>
           <View style={styles.recentHeading}>
             <Text variant="heading" style={styles.recentTitle}>
               {t('search.recent')}
@@ -43,14 +51,18 @@ export function SearchStart({ onSearch }: { onSearch: (query: string) => void })
             <TextButton label={t('search.clearRecent')} onPress={clear} />
           </View>
           <Section>
-            <RowGroup>
-              {recent.map((query) => (
-                <Row key={query} label={query} icon="clock" onPress={() => search(query)} />
-              ))}
-            </RowGroup>
+            <QueryChips label={t('search.recent')} queries={recent} onSearch={search} />
           </Section>
-        </View>
+        </>
       )}
+      <Section title={t('search.byStyle')}>
+        <QueryChips
+          label={t('search.byStyle')}
+          queries={CHIP_STYLES.map((tag) => t(`style.${tag}`))}
+          onSearch={search}
+        />
+      </Section>
+      <AllFontsLink />
     </ScrollView>
   );
 }
