@@ -53,6 +53,10 @@ export type ErrorCode = v.InferOutput<typeof errorCode>;
 export type Placement = v.InferOutput<typeof placementSchema>;
 export type Installation = v.InferOutput<typeof installationSchema>;
 
+export function placementKey({ route, release }: Placement): string {
+  return `${route}/${release.familyId}/${release.version}`;
+}
+
 /** The version that has any of its fonts on the device. */
 export function onDevice(record: Installation | undefined): Placement | undefined {
   if (!record?.registeredPostscriptNames.length) return undefined;

@@ -4,6 +4,8 @@ import {
   atRest,
   isBeforeRegistration,
   mayArriveFromSettings,
+  placementKey,
+  placementsOf,
   queuedRecord,
   type Installation,
   type Placement,
@@ -100,11 +102,13 @@ const slice = createSlice({
       change(state, familyId, inState('registering'), { state: 'builtIn' });
     },
     fontsSighted(state, { payload: { names, at, ...placement } }: PayloadAction<Sighting>) {
-      const { familyId, version } = placement.release;
-      const record = recordOf(state, familyId) ?? { ...queuedRecord(placement, 0), state: 'installed' };
-      const isPrevious =
-        record.previous?.route === placement.route && record.previous.release.version === version;
-      if (!isPrevious || names.length === 0) record.previous = null;
+      const { familyId } = placement.release;
+      const isSighted = (other: Placement): boolean => placementKey(other) === placementKey(placement);
+      let record = recordOf(state, familyId);
+      if (!record || !placementsOf(record).some(isSighted)) {
+        record = { ...queuedRecord(placement, 0), state: 'installed' };
+      }
+      if (record.previous && (!isSighted(record.previous) || names.length === 0)) record.previous = null;
       record.registeredPostscriptNames = names;
       record.installedAt = names.length > 0 ? (record.installedAt ?? at) : null;
       state.records[familyId] = record;

@@ -68,6 +68,19 @@ test.each(['expired', 'was cancelled'])(
   },
 );
 
+test('a late profile is noticed even after Retry has failed by another route', async () => {
+  const device = await deviceWaitingForAlpha();
+  device.publish(alpha);
+  await outwait();
+  device.packs.carried.set('alpha', alpha);
+  await device.installPendingProfile({ late: true });
+  await device.installFully(alpha);
+  expect(device.status(alpha)).toMatchObject({ kind: 'failed', route: 'pack' });
+
+  await device.comeBack();
+  expect(device.status(alpha)).toMatchObject({ kind: 'installed', route: 'profile' });
+});
+
 test('an Update with the same names is done only when the new version is there', async () => {
   const device = await deviceWith('profile', alpha);
   const newer = sampleRelease('alpha', 'v2');

@@ -1,5 +1,5 @@
 import { removalSucceeded } from '../events';
-import { isPartlyOnDevice, mayArriveFromSettings, type Installation } from '../installation';
+import { isPartlyOnDevice, mayArriveFromSettings, onDevice, type Installation } from '../installation';
 import { steps } from '../reducer';
 import { postscriptNamesOf, type Release } from '../release';
 import type { Route } from '../route';
@@ -42,7 +42,9 @@ function adoptUnrecorded(context: Context, route: Route, list: Set<string>): voi
   for (const latest of context.catalogReleases()) {
     const release = route.offer(latest) ?? latest;
     const names = namesIn(unclaimed, release);
-    if (names.length === 0 || context.record(release.familyId)) continue;
+    const record = context.record(release.familyId);
+    const isVacant = !record || (record.state === 'failed' && !onDevice(record));
+    if (names.length === 0 || !isVacant) continue;
     reportFonts(context, { route: route.id, release }, names);
     claim(release);
   }

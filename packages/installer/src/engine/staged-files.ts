@@ -2,6 +2,7 @@ import {
   isBeforeRegistration,
   mayArriveFromSettings,
   onDevice,
+  placementKey,
   type Installation,
   type Placement,
 } from '../installation';
@@ -34,8 +35,6 @@ function needsOwnFiles(record: Installation): boolean {
   );
 }
 
-const keyOf = ({ route, release }: Placement): string => `${route}/${release.familyId}/${release.version}`;
-
 export function createStagedFiles(context: Context): StagedFiles {
   const staged = new Map<string, Placement>();
 
@@ -45,7 +44,7 @@ export function createStagedFiles(context: Context): StagedFiles {
       const kept = installed && context.routeOf(installed).updates === 'withFallback' ? [installed] : [];
       return needsOwnFiles(record) ? [...kept, record] : kept;
     });
-    for (const placement of needed) staged.set(keyOf(placement), placement);
+    for (const placement of needed) staged.set(placementKey(placement), placement);
     return needed;
   }
 
@@ -59,11 +58,11 @@ export function createStagedFiles(context: Context): StagedFiles {
       return Promise.allSettled(sweeps);
     },
     strays() {
-      const needed = new Set(noteNeeded().map(keyOf));
-      return [...staged.values()].filter((placement) => !needed.has(keyOf(placement)));
+      const needed = new Set(noteNeeded().map(placementKey));
+      return [...staged.values()].filter((placement) => !needed.has(placementKey(placement)));
     },
     async discard(stray) {
-      staged.delete(keyOf(stray));
+      staged.delete(placementKey(stray));
       return Promise.allSettled([context.routeOf(stray).source.discard(stray.release)]);
     },
   };
