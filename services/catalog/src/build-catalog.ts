@@ -1,9 +1,10 @@
 import { join, resolve } from 'node:path';
 import { sortBy } from 'es-toolkit';
-import { buildFamilies } from './build-families';
+import { buildFamilies, isLasting } from './build-families';
 import { CatalogError } from './catalog-error';
 import { runChecks } from './checks/run-checks';
 import type { FamilyLabels } from './family-labels';
+import { recallLastBuild, saveLastBuild, stampOf } from './last-build';
 import { planFamilies } from './plan/plan-families';
 import type { ProgressListener } from './progress-bar';
 import { assembleManifest } from './publish/assemble-manifest';
@@ -11,9 +12,10 @@ import { checkOutputFolder, publishManifest } from './publish/publish-manifest';
 import { SiteFiles, writeAtomically } from './publish/site-files';
 import { describeLeftOut, type BuildReport, type CatalogReport, type LeftOut } from './report';
 import { planShelves } from './shelves';
-import { readSources } from './sources/read-sources';
-import { codeFingerprint } from './worker/code-fingerprint';
+import { checkSourceFolders, readSources } from './sources/read-sources';
 import { Workers } from './worker/workers';
+
+const REPORT = 'report.json';
 
 export interface BuildOptions {
   /** Clones of google/fonts, `@expo-google-fonts` packages, or any folders of fonts and licences. */
@@ -35,16 +37,16 @@ function nothingToPublish([first, ...others]: readonly LeftOut[]): CatalogError 
 export async function buildCatalog(options: BuildOptions): Promise<BuildReport> {
   const out = resolve(options.out);
   checkOutputFolder(out);
-  const [sources, fingerprint] = await Promise.all([
-    readSources(
-      options.sources.map((source) => resolve(source)),
-      out,
-    ),
-    codeFingerprint(),
-  ]);
-  const { passed, failed } = runChecks(planFamilies(sources, options.labels ?? {}));
+  const sources = options.sources.map((source) => resolve(source));
+  const { labels = {} } = options;
+  checkSourceFolders(sources, out);
 
-  const workers = new Workers(out, fingerprint, options.signal);
+  const stamp = await stampOf(sources, labels, out);
+  const lastReport = recallLastBuild(out, stamp);
+  if (lastReport) return { ...lastReport, rebuilt: 0 };
+
+  const { passed, failed } = runChecks(planFamilies(await readSources(sources, out), labels));
+  const workers = await Workers.create(out, options.signal);
   try {
     const { families, refused, rebuilt } = await buildFamilies(passed, workers, options.onProgress);
     const leftOut = sortBy([...failed, ...refused], [({ family }) => family.toLowerCase()]);
@@ -60,9 +62,12 @@ export async function buildCatalog(options: BuildOptions): Promise<BuildReport> 
     const report: CatalogReport = { published: families.length, styles, leftOut, missingPicks, warnings };
 
     options.signal?.throwIfAborted();
-    writeAtomically(join(out, 'report.json'), `${JSON.stringify(report, null, 2)}\n`);
-    publishManifest(out, manifest, [...workers.urls, ...Object.keys(files.sizes)]);
+    const reportFile = Buffer.from(`${JSON.stringify(report, null, 2)}\n`);
+    const published = { ...workers.files, ...files.sizes, [REPORT]: reportFile.length };
+    writeAtomically(join(out, REPORT), reportFile);
+    publishManifest(out, manifest, Object.keys(published));
     workers.forgetUnused();
+    if (refused.every(isLasting)) saveLastBuild(out, { stamp, report, files: published });
     return { ...report, rebuilt };
   } finally {
     await workers.stop();

@@ -5,7 +5,7 @@ import type { PlannedFamily } from './plan/plan-families';
 import type { ProgressListener } from './progress-bar';
 import { leftOut, type LeftOut } from './report';
 import { describeFamily } from './tags/describe-family';
-import type { BuiltFamily, FamilyJob, Refusal } from './worker/build-family';
+import type { BuiltFamily, FamilyJob } from './worker/build-family';
 import type { Workers } from './worker/workers';
 
 /** A family whose fonts are published. */
@@ -26,7 +26,7 @@ const jobOf = ({ id, name, styles, metadata }: PlannedFamily): FamilyJob => ({
 const LARGE_BYTES = 48 * 1024 * 1024;
 
 /** An error may have come from the machine and not the font, so the next build tries again. */
-const isLasting = (result: BuiltFamily | Refusal): boolean =>
+export const isLasting = (result: BuiltFamily | Pick<LeftOut, 'check'>): boolean =>
   !('check' in result && result.check === 'has-usable-fonts');
 
 /** Builds the families that changed since the last build, and recalls the others. */

@@ -81,12 +81,23 @@ test('a changed licence gets new URLs but no new version', async () => {
   expect(after.family('alder').version).toBe(before.family('alder').version);
 });
 
-test('a file that went missing from the output is made again', async () => {
-  const out = copyOfFirst();
+test('a build in place notices a file gone from the output, a new label and a source rewritten at the same size', async () => {
+  const [source, out] = [folderOf(fonts), copyOfFirst()];
+  const build = (labels = {}) => buildCatalog({ sources: [source], out, labels });
+  const report = await build();
+  expect(await build()).toEqual(report);
+
   rmSync(join(out, 'previews'), { recursive: true });
   rmSync(join(out, 'families'), { recursive: true });
-  await rebuild(out);
+  await build();
   expect(hashesIn(out)).toEqual(hashesIn(first));
+
+  folderOf({ 'alder/OFL.txt': ofl('Copyright 2027 Alder') }, source);
+  await build();
+  expect(openCatalog(out).details('alder').copyright).toBe('Copyright 2027 Alder');
+
+  await build({ Alder: { tags: {}, popularity: 42 } });
+  expect(openCatalog(out).family('alder').popularity).toBe(42);
 });
 
 test('a build that is stopped leaves the last catalog working, and the next one resumes', async () => {

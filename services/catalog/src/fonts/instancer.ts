@@ -27,7 +27,7 @@ function openInSlices(source: Tables, sliceCount: number): PinAxes {
   const run = Math.ceil(everyGlyph.length / sliceCount);
 
   return (position) => {
-    const tables = pinHollow(position).set('maxp', requireTable(source, 'maxp'));
+    const tables = pinHollow(position);
     const slices = Array.from({ length: Math.ceil(everyGlyph.length / run) }, (_, index) => {
       const glyphs = everyGlyph.slice(index * run, (index + 1) * run);
       return { glyphs, tables: pinOutlines(position, glyphs) };

@@ -9,11 +9,12 @@ export interface Slice {
 
 const METRIC_COUNT = 34;
 
-/** Fields that hold an extreme over all glyphs: the bounding box, and the advance, bearings and extent. */
+/** Fields that hold an extreme over all glyphs: bounds, advances, bearings, and counts of points and parts. */
 const EXTREMES = {
   head: { least: [36, 38], greatest: [40, 42] },
   hhea: { least: [12, 14], greatest: [10, 16] },
   vhea: { least: [12, 14], greatest: [10, 16] },
+  maxp: { least: [], greatest: [6, 8, 10, 12, 28, 30] },
 };
 
 function outlinesOf({ tables, glyphs }: Slice): Buffer[] {

@@ -14,7 +14,9 @@ import { PUBLISHED_URL, writeAtomically } from './site-files';
 
 const MANIFEST = 'manifest.json';
 
-function manifestTextIn(out: string): string {
+export const undated = (manifestText: string): string => manifestText.replace(/"generatedAt":".*?"/, '');
+
+export function manifestTextIn(out: string): string {
   const path = join(out, MANIFEST);
   return existsSync(path) ? readFileSync(path, 'utf8') : '';
 }
@@ -57,7 +59,6 @@ function removeWithEmptyParents(out: string, url: string): void {
 export function publishManifest(out: string, manifest: CatalogManifest, urls: Iterable<string>): void {
   const previousText = manifestTextIn(out);
   const text = JSON.stringify(manifest);
-  const undated = (json: string): string => json.replace(/"generatedAt":".*?"/, '');
   if (undated(text) === undated(previousText)) return;
   writeAtomically(join(out, MANIFEST), text);
 

@@ -8,6 +8,8 @@ import { shortHash } from '../hash';
 /** The size of each published file, by its URL. */
 export type FileSizes = Record<string, number>;
 
+export const CACHE_FOLDER = '.cache';
+
 /** Only such files are the build's own to delete. */
 export const PUBLISHED_URL = /^(fonts|previews|families)\/[0-9a-f]{12}[./]/;
 
@@ -19,8 +21,12 @@ export function writeAtomically(path: string, content: string | Uint8Array): voi
   renameSync(unfinished, path);
 }
 
-export function isPublished(out: string, url: string, size: number): boolean {
+function isPublished(out: string, url: string, size: number): boolean {
   return statSync(join(out, url), { throwIfNoEntry: false })?.size === size;
+}
+
+export function arePublished(out: string, files: FileSizes): boolean {
+  return Object.entries(files).every(([url, size]) => isPublished(out, url, size));
 }
 
 /** Writes files at URLs that hold a hash of their content, so that a URL's content never changes. */

@@ -1,8 +1,9 @@
-import { realpath, stat } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { statSync } from 'node:fs';
+import { realpath } from 'node:fs/promises';
+import { basename, join, sep } from 'node:path';
 import pMap from 'p-map';
 import { CatalogError } from '../catalog-error';
-import { isExpoPackage, readExpoPackage } from './expo-package';
+import { isExpoPackage, readExpoPackage } from './font-package';
 import { fontFilesIn, listFolder, type Folder } from './folder';
 import { GOOGLE_METADATA, readGoogleFamily } from './google-family';
 import { readGoogleLabels, type Label } from './google-labels';
@@ -51,11 +52,21 @@ async function* walk(folder: Folder, seen: Set<string>): AsyncGenerator<[Kind, F
   for (const subfolder of await subfoldersOf(folder)) yield* walk(subfolder, seen);
 }
 
-async function readSource(path: string, out: string): Promise<Sources> {
-  const stats = await stat(path).catch(() => undefined);
-  if (!stats?.isDirectory()) {
-    throw new CatalogError(`The source ${path} ${stats ? 'is not a folder' : 'does not exist'}.`);
+export function checkSourceFolders(paths: readonly string[], out: string): void {
+  for (const path of paths) {
+    const stats = statSync(path, { throwIfNoEntry: false });
+    if (!stats?.isDirectory()) {
+      throw new CatalogError(`The source ${path} ${stats ? 'is not a folder' : 'does not exist'}.`);
+    }
+    if ((path + sep).startsWith(out + sep)) {
+      throw new CatalogError(
+        `The output folder holds the source ${path}. Give the catalog a folder of its own.`,
+      );
+    }
   }
+}
+
+async function readSource(path: string, out: string): Promise<Sources> {
   const folders: Record<Kind, Folder[]> = { googleClone: [], googleFamily: [], expoPackage: [], plain: [] };
   // The output folder may lie inside a source, and its fonts must not be read back in.
   const seen = new Set([await realpath(out).catch(() => out)]);

@@ -49,6 +49,9 @@ function strokeOf(family: Evidence): 'serif' | 'sans' | undefined {
 const isLatinPrint = (family: Evidence): boolean =>
   family.scripts.includes('Latn') && !isSymbols(family) && !isHandwriting(family) && !isScript(family);
 
+const isPixel = (family: Evidence): boolean =>
+  score(family, '/Theme/Pixel') >= 50 || (family.shape.squareness > 0.9 && !isSymbols(family));
+
 function isFitForCode(family: Evidence): boolean {
   const { shape, classes, tagScores } = family;
   const isThemed = Object.entries(tagScores).some(
@@ -59,7 +62,8 @@ function isFitForCode(family: Evidence): boolean {
     shape.distinctConfusables &&
     isLatinPrint(family) &&
     !classes.includes('display') &&
-    !isThemed
+    !isThemed &&
+    !isPixel(family)
   );
 }
 
@@ -85,7 +89,7 @@ const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
   brush: tagged(50, '/Theme/Brush'),
   blackletter: (family) => score(family, '/Theme/Blackletter') > Math.max(50, score(family, '/Serif/')),
   medieval: tagged(50, '/Theme/Medieval'),
-  pixel: tagged(50, '/Theme/Pixel'),
+  pixel: isPixel,
   stencil: tagged(50, '/Theme/Stencil'),
   typewriter: (family) =>
     /typewriter|courier|\belite\b/i.test(family.name) ||

@@ -4,7 +4,7 @@ import type { Measurements } from '../described-family';
 import { drawFamily, type DrawnFamily } from '../draw';
 import { previewCopy } from '../fonts/preview-copy';
 import { extensionOf } from '../fonts/sfnt';
-import { sha256, shortHash } from '../hash';
+import { sha256 } from '../hash';
 import { measureFamily, type MeasuredFamily } from '../measure';
 import type { PlannedFamily } from '../plan/plan-families';
 import { messageOf, type Problem } from '../problem';
@@ -24,6 +24,13 @@ export interface BuiltFamily extends Pick<Family, 'styles' | 'totalBytes' | 'ver
 
 export interface Refusal extends Problem {
   check: 'draws-cleanly' | 'has-usable-fonts';
+}
+
+/** A sum of hashes: for a family of one style it repeats that hash, and so costs the manifest nothing. */
+function versionOf(styles: readonly FontStyle[]): string {
+  return sumBy(styles, (style) => parseInt(style.sha256.slice(0, 8), 16))
+    .toString(16)
+    .padStart(8, '0');
 }
 
 function publishFamily(
@@ -50,12 +57,11 @@ function publishFamily(
       previewFontBytes: copy.length,
     };
   });
-  const hashes = styles.map((style) => style.sha256);
 
   return {
     styles,
     totalBytes: sumBy(styles, (style) => style.fileBytes),
-    version: shortHash(hashes.sort().join()).slice(0, 8),
+    version: versionOf(styles),
     measurements: omit(measured, ['ranges']),
     drawn: pick(drawn, ['imageFormat', 'name', 'lines']),
     details: {

@@ -3,8 +3,9 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 import { Piscina } from 'piscina';
+import { codeFingerprint } from '../code-fingerprint';
 import { sha256 } from '../hash';
-import { isPublished, writeAtomically } from '../publish/site-files';
+import { arePublished, CACHE_FOLDER, writeAtomically, type FileSizes } from '../publish/site-files';
 import type { JobOf, Outcome, ResultOf, TaskName } from './tasks';
 
 /** Each thread takes about 250 MB, and a build should stay under 2 GB. */
@@ -13,17 +14,22 @@ const MAX_THREADS = 4;
 /** Runs jobs on worker threads, and remembers each result for as long as its job and the code stay the same. */
 export class Workers {
   /** Every file that this build's jobs have published, now or when they were first run. */
-  readonly urls = new Set<string>();
+  readonly files: FileSizes = {};
   private readonly usedKeys = new Set<string>();
   private readonly cache: string;
   private pool: Piscina | undefined;
 
-  constructor(
+  /** Only the workers' own code is fingerprinted, so that editing a shelf does not redo every font. */
+  static async create(out: string, signal?: AbortSignal): Promise<Workers> {
+    return new Workers(out, await codeFingerprint(new URL('tasks.ts', import.meta.url)), signal);
+  }
+
+  private constructor(
     private readonly out: string,
     private readonly fingerprint: string,
     private readonly signal?: AbortSignal,
   ) {
-    this.cache = join(out, '.cache');
+    this.cache = join(out, CACHE_FOLDER);
   }
 
   private keyOf(task: TaskName, job: unknown): string {
@@ -35,7 +41,7 @@ export class Workers {
 
   private use<T extends TaskName>(key: string, outcome: Outcome<T>): Outcome<T> {
     this.usedKeys.add(key);
-    for (const url of Object.keys(outcome.files)) this.urls.add(url);
+    Object.assign(this.files, outcome.files);
     return outcome;
   }
 
@@ -44,8 +50,7 @@ export class Workers {
     const key = this.keyOf(task, job);
     try {
       const outcome: Outcome<T> = deserialize(readFileSync(join(this.cache, key)));
-      const intact = Object.entries(outcome.files).every(([url, size]) => isPublished(this.out, url, size));
-      return intact ? this.use(key, outcome) : undefined;
+      return arePublished(this.out, outcome.files) ? this.use(key, outcome) : undefined;
     } catch {
       return undefined;
     }

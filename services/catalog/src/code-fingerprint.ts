@@ -1,19 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-import { dependencies } from '../../package.json';
-import { sha256 } from '../hash';
+import { dependencies } from '../package.json';
+import { sha256 } from './hash';
 
-const LOCKFILE = new URL('../../../../package-lock.json', import.meta.url);
+const LOCKFILE = new URL('../../../package-lock.json', import.meta.url);
 
-/**
- * Changes with any code, data or library that the workers use, and with nothing else, so that editing a
- * shelf does not redo every font. The bundle is made only to be hashed.
- */
-export async function codeFingerprint(): Promise<string> {
+/** Changes with any code, data or library that `entry` uses, and nothing else. The bundle is only hashed. */
+export async function codeFingerprint(entry: URL): Promise<string> {
   const libraries = Object.keys(dependencies).filter((name) => !name.startsWith('@letterloft/'));
   const { outputFiles } = await build({
-    entryPoints: [fileURLToPath(new URL('tasks.ts', import.meta.url))],
+    entryPoints: [fileURLToPath(entry)],
     external: libraries,
     bundle: true,
     platform: 'node',
