@@ -67,7 +67,8 @@ export function createPrivateFiles(root: string): Files {
   const read = async (path: string): Promise<File> => (await handleOf(path)).getFile();
 
   return {
-    size: (path) => read(path).then(({ size }) => size, ifMissing(undefined)),
+    // A new file is there, empty, before its first write lands.
+    size: (path) => read(path).then(({ size }) => size || undefined, ifMissing(undefined)),
     readBytes: async (path) => new Uint8Array(await (await read(path)).arrayBuffer()),
     readText: async (path) => (await read(path)).text(),
     async write(path, content) {
