@@ -2,6 +2,7 @@ import type { Family } from '@letterloft/catalog';
 import { useDeferredValue, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFamilies, useFamily } from '../../hooks/use-catalog';
+import { useFamilyDetails } from '../../hooks/use-previews';
 import type { ScreenProps } from '../../hooks/use-stack';
 import { useWords } from '../../i18n/format';
 import { useLayout } from '../../theme/layout';
