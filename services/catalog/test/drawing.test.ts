@@ -34,9 +34,10 @@ describe('a name', () => {
     },
   );
 
-  it('is about as large in Tangerine as in Nosifer, whose letters are 2.6 times as high at one point size', async () => {
-    const [delicate, fat] = [await line('tangerine', 'nun'), await line('nosifer', 'nun')];
-    expect(fat.box[2] / delicate.box[2]).toBeLessThan(1.35);
+  it('sets Nosifer, which is all capitals, midway between Tangerine’s small letters and its capitals', async () => {
+    const heightOf = async (font: string, text: string) => (await line(font, text)).box[2];
+    const midway = Math.sqrt((await heightOf('tangerine', 'nun')) * (await heightOf('tangerine', 'NUN')));
+    expect(Math.abs((await heightOf('nosifer', 'nun')) / midway - 1)).toBeLessThan(0.2);
   });
 
   it('stands on the baseline of its box', async () => {

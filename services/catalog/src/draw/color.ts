@@ -1,13 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import { createCanvas, GlobalFonts, type Canvas } from '@napi-rs/canvas';
+import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
+import { unionOf } from '../measure/outline';
+import { paintGlyph } from './color-glyph';
+import { cssColor } from './color-gradients';
 import { pixelsPerUnit, type Drawing, type Usage } from './drawing';
-import { inkBounds, unitsPerEm, type Layout } from './layout';
+import { inkOf, unitsPerEm, type Layout } from './layout';
 import { MARGIN } from './svg';
 
 /** A grey with a contrast of 4 on both themes' cards, for the parts that a font leaves in the text colour. */
-const NEUTRAL_INK = '#877e75';
+const NEUTRAL_INK = { red: 135, green: 126, blue: 117, alpha: 255 };
 
 /** Ink with a luma outside this range has a contrast below 2 on one of the themes. */
 const VISIBLE_LUMA = { darkest: 70, lightest: 185 };
@@ -15,30 +17,28 @@ const VISIBLE_LUMA = { darkest: 70, lightest: 185 };
 /** In box units. */
 const KEYLINE = 2;
 
-/** Shadows and glows reach this many ems past the outlines. */
-const SPILL = 0.5;
+/** In pixels, for smoothing and the keyline. What stays empty is cropped. */
+const SPARE_ROOM = 4;
 
+/** Each glyph has a canvas of its own, as its layers may blend with whatever lies under them. */
 function paint(layout: Layout, pixelsPerEm: number): { canvas: Canvas; baseline: number } {
-  const { left, right, top, bottom } = inkBounds(layout);
-  const reach = (ems: number): number => Math.ceil((ems + SPILL) * pixelsPerEm);
-  const [originX, baseline] = [reach(-left), reach(top)];
-  const canvas = createCanvas(originX + reach(right), baseline + reach(-bottom));
-  const context = canvas.getContext('2d');
+  const reach = (ems: number): number => Math.ceil(ems * pixelsPerEm) + SPARE_ROOM;
+  const tiles = inkOf(layout).map(({ id, outline, x, y }) => {
+    // Unlike a glyph's plain outline, its recorded box includes its shadows and glows.
+    const box = layout.face.extents(id) ?? outline.bounds;
+    const [left, right] = [-reach(-x - box.left), reach(x + box.right)];
+    const [bottom, top] = [-reach(-y - box.bottom), reach(y + box.top)];
+    const tile = createCanvas(right - left, top - bottom).getContext('2d');
+    tile.setTransform(pixelsPerEm, 0, 0, -pixelsPerEm, x * pixelsPerEm - left, top - y * pixelsPerEm);
+    paintGlyph(tile, layout.face, id, NEUTRAL_INK);
+    return { canvas: tile.canvas, left, right, bottom, top };
+  });
 
-  // Every thread shares Skia's fonts, so the name must be one that no other drawing uses.
-  const alias = `color-${randomUUID()}`;
-  const { buffer, byteOffset, byteLength } = layout.face.bytes;
-  const key = GlobalFonts.register(Buffer.from(buffer, byteOffset, byteLength), alias);
-  if (!key) throw new Error('Skia cannot read this colour font.');
-  context.font = `${pixelsPerEm}px "${alias}"`;
-  context.fillStyle = NEUTRAL_INK;
-  context.textAlign = 'left';
-  for (const run of layout.runs) {
-    context.direction = run.rightToLeft ? 'rtl' : 'ltr';
-    context.fillText(run.text, originX + run.x * pixelsPerEm, baseline - run.y * pixelsPerEm);
-  }
-  GlobalFonts.remove(key);
-  return { canvas, baseline };
+  const all = unionOf([{ left: 0, right: 1, bottom: 0, top: 1 }, ...tiles]);
+  const canvas = createCanvas(all.right - all.left, all.top - all.bottom);
+  for (const tile of tiles)
+    canvas.getContext('2d').drawImage(tile.canvas, tile.left - all.left, all.top - tile.top);
+  return { canvas, baseline: all.top };
 }
 
 interface Survey {
@@ -80,7 +80,7 @@ function addKeyline(canvas: Canvas, pixels: number): void {
     stamp.drawImage(canvas, Math.cos(angle) * pixels, Math.sin(angle) * pixels);
   }
   stamp.globalCompositeOperation = 'source-in';
-  stamp.fillStyle = NEUTRAL_INK;
+  stamp.fillStyle = cssColor(NEUTRAL_INK);
   stamp.fillRect(0, 0, canvas.width, canvas.height);
 
   const context = canvas.getContext('2d');

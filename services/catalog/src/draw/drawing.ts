@@ -15,15 +15,17 @@ export interface Usage {
   points: number;
   /** Faint strokes are thickened up to this, in box units. */
   thinnestStroke: number;
+  /** In box units. A phone shrinks anything wider, and its strokes with it. */
+  room: number;
 }
 
 export const USAGES = {
-  name: { points: 30, thinnestStroke: 4.2 },
-  line: { points: 15, thinnestStroke: 4.2 },
-  title: { points: 36, thinnestStroke: 2.5 },
-  grid: { points: 16, thinnestStroke: 4.2 },
+  name: { points: 30, thinnestStroke: 4.2, room: 1400 },
+  line: { points: 15, thinnestStroke: 5, room: 1400 },
+  title: { points: 36, thinnestStroke: 2.5, room: 900 },
+  grid: { points: 16, thinnestStroke: 5, room: 2600 },
   // Thin has to stay thinner than ExtraLight.
-  styleRow: { points: 18, thinnestStroke: 2.2 },
+  styleRow: { points: 18, thinnestStroke: 2.6, room: 1400 },
 } satisfies Record<string, Usage>;
 
 const PIXELS_PER_POINT = 3;

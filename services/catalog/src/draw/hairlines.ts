@@ -2,7 +2,7 @@ import { LETTER_HEIGHT_UNITS } from '@letterloft/catalog';
 import { sumBy } from 'es-toolkit';
 import type { Outline } from '../measure/outline';
 import type { Usage } from './drawing';
-import { inkOf, unitsPerEm, type Layout } from './layout';
+import { inkBounds, inkOf, unitsPerEm, type Layout } from './layout';
 
 /** Letters that ink this share of their space are plain to see, however fine their lines or texture. */
 const DARK_ENOUGH = 0.22;
@@ -20,6 +20,8 @@ export function extraThickness(layout: Layout, usage: Usage): number {
   const area = sumBy(outlines, areaOf) * scale ** 2;
   const strokeLength = (sumBy(outlines, perimeterOf) * scale) / 2;
   const space = sumBy(outlines, ({ bounds }) => bounds.right - bounds.left) * scale * LETTER_HEIGHT_UNITS;
-  const wanted = Math.min(usage.thinnestStroke * strokeLength, DARK_ENOUGH * space);
+  const { left, right } = inkBounds(layout);
+  const thinnest = usage.thinnestStroke * Math.max(1, ((right - left) * scale) / usage.room);
+  const wanted = Math.min(thinnest * strokeLength, DARK_ENOUGH * space);
   return wanted > area ? (wanted - area) / strokeLength : 0;
 }

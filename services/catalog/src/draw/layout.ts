@@ -12,7 +12,7 @@ interface PlacedRun extends TextRun {
 }
 
 /** A face at the size that makes its letters LETTER_HEIGHT_UNITS high. */
-export interface Setting {
+interface Setting {
   face: Face;
   /** In ems. */
   letterHeight: number;
@@ -23,7 +23,7 @@ export interface Layout extends Setting {
   runs: PlacedRun[];
 }
 
-export interface InkedGlyph extends PlacedGlyph {
+interface InkedGlyph extends PlacedGlyph {
   outline: Outline;
 }
 
@@ -48,14 +48,15 @@ export function inkOf({ face, runs }: Layout): InkedGlyph[] {
   );
 }
 
-export function inkBounds(layout: Layout): Bounds {
+export function inkBounds(
+  layout: Layout,
+  boundsOf = (glyph: InkedGlyph): Bounds => glyph.outline.bounds,
+): Bounds {
   return unionOf(
-    inkOf(layout).map(({ outline: { bounds }, x, y }) => ({
-      left: x + bounds.left,
-      right: x + bounds.right,
-      bottom: y + bounds.bottom,
-      top: y + bounds.top,
-    })),
+    inkOf(layout).map((glyph) => {
+      const { left, right, bottom, top } = boundsOf(glyph);
+      return { left: glyph.x + left, right: glyph.x + right, bottom: glyph.y + bottom, top: glyph.y + top };
+    }),
   );
 }
 
@@ -75,7 +76,7 @@ export function layOutGrid(setting: Setting, characters: readonly string[], righ
   const cells = characters
     .map((character) => layOutLine(setting, character))
     .filter((cell) => inkOf(cell).length);
-  const bounds = cells.map(inkBounds);
+  const bounds = cells.map((cell) => inkBounds(cell));
   const { top, bottom } = unionOf(bounds);
   const [width, gap] = [GRID_WIDTH * setting.letterHeight, GRID_GAP * setting.letterHeight];
   const widest = Math.max(...bounds.map(({ left, right }) => right - left));

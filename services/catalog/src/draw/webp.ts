@@ -7,7 +7,7 @@ const OPACITY_LEVELS = 8;
 /** The density at which sharp draws one SVG unit as one pixel. */
 const SVG_DPI = 72;
 
-export interface Opacity {
+interface Opacity {
   pixels: Uint8Array;
   width: number;
   height: number;

@@ -1,4 +1,4 @@
-import { once, sumBy } from 'es-toolkit';
+import { memoize, once, sumBy } from 'es-toolkit';
 import * as hb from 'harfbuzzjs';
 import { isSameDrawing, outlineOf, type Bounds, type Outline, type Point, type Segment } from './outline';
 
@@ -9,7 +9,7 @@ export interface PlacedGlyph {
   y: number;
 }
 
-export interface ShapedText {
+interface ShapedText {
   glyphs: PlacedGlyph[];
   advance: number;
 }
@@ -28,17 +28,16 @@ const buffer = new hb.Buffer();
 /** A static font file, opened for shaping. Every length is in ems. */
 export class Face {
   readonly isColor: boolean;
-  private readonly font: hb.Font;
-  private readonly unitsPerEm: number;
+  readonly font: hb.Font;
+  readonly unitsPerEm: number;
   private readonly notdefExtents: hb.GlyphExtents | undefined;
   private readonly inked = new Map<number, boolean>();
-  private readonly outlines = new Map<number, Outline | undefined>();
 
-  constructor(readonly bytes: Uint8Array) {
+  constructor(bytes: Uint8Array) {
     const face = new hb.Face(new hb.Blob(bytes));
     this.font = new hb.Font(face);
     this.unitsPerEm = face.upem;
-    this.isColor = face.hasColorLayers() || face.hasColorPaint() || face.hasColorPng();
+    this.isColor = face.hasColorLayers() || face.hasColorPaint();
     this.notdefExtents = this.font.glyphExtents(NOTDEF);
   }
 
@@ -106,7 +105,7 @@ export class Face {
   }
 
   /** The box that the font records for a glyph, which is far cheaper than its outline. Undefined for a blank. */
-  extents(id: number): Bounds | undefined {
+  readonly extents = memoize((id: number): Bounds | undefined => {
     const extents = this.font.glyphExtents(id);
     if (!extents?.width || !extents.height) return undefined;
     const [left, top] = [extents.xBearing / this.unitsPerEm, extents.yBearing / this.unitsPerEm];
@@ -116,13 +115,12 @@ export class Face {
       right: left + extents.width / this.unitsPerEm,
       bottom: top + extents.height / this.unitsPerEm,
     };
-  }
+  });
 
   /** Undefined for a blank glyph. */
-  outline(id: number): Outline | undefined {
-    if (!this.outlines.has(id)) this.outlines.set(id, outlineOf(this.contours(id)) ?? this.paintedArea(id));
-    return this.outlines.get(id);
-  }
+  readonly outline = memoize(
+    (id: number): Outline | undefined => outlineOf(this.contours(id)) ?? this.paintedArea(id),
+  );
 
   isMissingGlyphBox(id: number): boolean {
     return id === NOTDEF || (this.outline(id) !== undefined && !this.hasOwnInk(id));

@@ -4,7 +4,7 @@ import { letterforms } from './letterforms';
 import { median, spread } from './sampling';
 
 /** In ems. A script without cases has one height for all three. */
-export interface Heights {
+interface Heights {
   xHeight: number;
   capHeight: number;
   letterHeight: number;
@@ -35,6 +35,9 @@ const TYPICAL_LETTERS: Record<string, string> = {
 /** A text face's x-height and small letter's advance, in cap heights. */
 const USUAL_X_HEIGHT = 0.72;
 const USUAL_ADVANCE = 0.77;
+
+/** Anything taller is an all-capitals face, which has no ascenders to add to its size. */
+const TALLEST_X_HEIGHT = 0.82;
 
 /** Most letters of a name are small, so they count for more than the capitals. */
 const SMALL_LETTER_SHARE = 0.55;
@@ -93,7 +96,8 @@ function casedHeights(face: Face, letters: CasedLetters): Heights | undefined {
     : { xHeight: topOf(letters.small), capHeight: topOf(letters.capital) };
   if (Math.min(xHeight, capHeight) < LOWEST_LETTER) return undefined;
 
-  const height = blend(capHeight, xHeight / USUAL_X_HEIGHT, SMALL_LETTER_SHARE);
+  const smallHeight = Math.min(xHeight, TALLEST_X_HEIGHT * capHeight);
+  const height = blend(capHeight, smallHeight / USUAL_X_HEIGHT, SMALL_LETTER_SHARE);
   const advance = face.shape(letters.small).advance / letters.small.length;
   const apparent = blend(height, advance / USUAL_ADVANCE, WIDTH_SHARE);
   return { xHeight, capHeight, letterHeight: Math.max(apparent, capHeight / TALLEST_CAPITAL) };

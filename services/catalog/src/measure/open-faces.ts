@@ -14,7 +14,8 @@ export function openFace(bytes: Uint8Array): Face {
   if (!face) {
     face = new Face(bytes);
     faces.set(bytes, face);
-    openBytes += bytes.length;
+    // Painting a colour font leaves thousands of canvases, whose size the collector cannot see either.
+    openBytes += face.isColor ? MOST_OPEN_BYTES : bytes.length;
   }
   return face;
 }
