@@ -4,7 +4,7 @@ import { createCanvas, ImageData, type Canvas } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import type { Card } from './contents';
 
-export const THEMES = {
+const THEMES = {
   light: { paper: '#ffffff', ink: '#1c1917', muted: '#6b635b', rule: '#e9e2d8' },
   dark: { paper: '#211e1b', ink: '#f5f0e8', muted: '#a89f94', rule: '#332e29' },
 };
@@ -27,7 +27,7 @@ const COLUMNS = 5;
 export const CARDS_PER_SHEET = COLUMNS * 16;
 
 // One pixel is one point of the app's cards.
-const CARD = { width: 300, height: 92, padding: 10 };
+const CARD = { width: 300, height: 100, padding: 10 };
 const NAME: Slot = { letterHeight: 20, baseline: 46, above: 33, below: 15 };
 const LINE: Slot = { letterHeight: 13, baseline: 80, above: 21, below: 11 };
 const HEADING_HEIGHT = 36;
