@@ -23,16 +23,16 @@ export function createFakePhone() {
     documents: createMemoryFiles(),
     cache: createMemoryFiles(),
     routes: [],
-    network: { watch: (report) => (phone.setOnline = (online) => report({ online, metered: false }))(true) },
+    network: { watch: (report) => report({ online: true, metered: false }) },
     device: {
       locales: () => ['en-US'],
       region: () => 'US',
       now: () => new Date(),
-      watchForeground: (report) => (phone.setForeground = report)(true),
+      watchForeground: (report) => report(true),
     },
     analytics: { track: vi.fn() },
   };
-  const phone = {
+  return {
     ...ports,
     async launch() {
       const store = createStore(ports);
@@ -40,5 +40,4 @@ export function createFakePhone() {
       return store;
     },
   };
-  return phone;
 }
