@@ -90,7 +90,11 @@ const EVENTS = {
         .slice(0, count),
     );
   }),
-  installProfile: event(4, fc.boolean(), ({ device }, late) => device.installPendingProfile({ late })),
+  installProfile: event(4, fc.boolean(), ({ device, abandoned }, late) => {
+    const pending = device.pendingProfile();
+    if (late && pending && Date.now() >= pending.until) abandoned.add(pending.release.familyId);
+    return device.installPendingProfile({ late });
+  }),
   offline: event(3, rarely, ({ device }, offline) => device.setOnline(!offline)),
   background: event(3, rarely, ({ device }, background) => device.setForeground(!background)),
   kill: event(5, rarely, ({ device }, background) => device.relaunch({ foreground: !background })),

@@ -132,7 +132,10 @@ export function simulateDevice(routeIds: RouteId[], latency = () => 1) {
     },
     /** Kills the app and starts it again. */
     relaunch({ foreground = true } = {}) {
+      // Clearing the timers also turns the clock back.
+      const now = Date.now();
       vi.clearAllTimers();
+      vi.setSystemTime(now);
       platform.packs.held.clear();
       app = startProcess();
       setForeground(foreground);

@@ -34,10 +34,13 @@ export function createFakePlatform(step: Step) {
       throw new Error(`Bad file: ${path}`);
   }
 
+  function hasFamily(id: RouteId, familyId: string): boolean {
+    return [...registrars[id].fonts.values()].some((font) => font.familyId === familyId);
+  }
+
   function checkAsset(_: string, { familyId }: FontStyle) {
     if (!packs.held.has(familyId)) throw new Error(`The pack of ${familyId} is not held`);
-    const hasProfile = [...registrars.profile.fonts.values()].some((font) => font.familyId === familyId);
-    if (hasProfile) throw new Error(`A profile has taken the names of ${familyId}`);
+    if (hasFamily('profile', familyId)) throw new Error(`A profile has taken the names of ${familyId}`);
   }
 
   const registrars = {
@@ -125,11 +128,13 @@ export function createFakePlatform(step: Step) {
     removeFontsOutside(names: string[]) {
       for (const { fonts } of Object.values(registrars)) names.forEach((name) => fonts.delete(name));
     },
+    pendingProfile: () => pendingProfile,
     async installPendingProfile({ late = false } = {}) {
-      if (pendingProfile && (late || Date.now() < pendingProfile.until)) {
-        await registrars.profile.registerFonts([], pendingProfile.release);
-      }
+      if (!pendingProfile) return;
+      const { release, until } = pendingProfile;
       pendingProfile = undefined;
+      const canInstall = (late || Date.now() < until) && !hasFamily('pack', release.familyId);
+      if (canInstall) await registrars.profile.registerFonts([], release);
     },
     /** A new build takes longer to arrive than a profile stays pending. */
     updateApp(carried: Release[]) {
