@@ -70,7 +70,7 @@ function outlinesOf(tables: Tables): FontInfo['outlines'] {
 
 /** Throws an Error whose message completes "The font cannot be read: ". */
 export function readFontInfo(font: Buffer): FontInfo {
-  verifyChecksums(font, ['cmap', 'glyf', 'gvar', 'CFF ']);
+  verifyChecksums(font);
   const tables = readTables(font);
   for (const tag of ['cmap', 'hhea', 'hmtx', 'maxp', 'post']) requireTable(tables, tag);
   const os2 = requireTable(tables, 'OS/2');

@@ -33,9 +33,10 @@ export function readTables(font: Buffer): Tables {
   return new Map(readDirectory(font).map(({ tag, table }) => [tag, table]));
 }
 
-export function verifyChecksums(font: Buffer, tags: readonly string[]): void {
+/** The head table is skipped: it holds the whole file's checksum, which is written after its own. */
+export function verifyChecksums(font: Buffer): void {
   const damaged = readDirectory(font).find(
-    ({ tag, sum, table }) => tags.includes(tag) && checksum(table) !== sum,
+    ({ tag, sum, table }) => tag !== 'head' && checksum(table) !== sum,
   );
   if (damaged) throw new Error(`its ${damaged.tag.trim()} table is damaged`);
 }

@@ -1,5 +1,6 @@
-import { isUndefined, omitBy, sortBy, uniq } from 'es-toolkit';
+import { isUndefined, omitBy, sortBy } from 'es-toolkit';
 import type { FamilyLabels } from '../family-labels';
+import { parseStyleName } from '../fonts/style-name';
 import { binds, reservedNamesIn } from '../licenses/reserved-names';
 import { namesFamily } from '../sources/find-license';
 import type { Sources } from '../sources/read-sources';
@@ -50,15 +51,14 @@ function planFamily(
     ({ fonts, unreadable }) => unreadable.length === 0 && fonts.some((font) => font.designSpace),
   );
 
+  const variableFonts = variable?.fonts.filter((font) => font.designSpace) ?? [];
   const notices = [
-    variable?.license?.open?.notice ?? '',
-    ...(variable?.fonts ?? []).map((font) => font.copyright),
+    ...copies.map((copy) => copy.license?.open?.notice ?? ''),
+    ...variableFonts.map((font) => font.copyright),
   ];
-  const reservedName = uniq(notices)
-    .flatMap(reservedNamesIn)
-    .find((reserved) => binds(reserved, name));
-  const instantiable = variable?.fonts.filter((font) => font.designSpace && font.outlines === 'glyf') ?? [];
-  const fonts = [...staticsOf(best), ...(reservedName ? [] : instantiable)];
+  const reservedName = variable && notices.flatMap(reservedNamesIn).find((reserved) => binds(reserved, name));
+  const instantiable = variableFonts.filter((font) => !reservedName && font.outlines === 'glyf');
+  const fonts = [...staticsOf(best), ...instantiable];
 
   return {
     ...best,
@@ -81,6 +81,14 @@ function listedNames(families: readonly SourceFamily[]): Map<string, string> {
   ]);
 }
 
+/** A name in another script has no slug, but a PostScript name is always ASCII. */
+function idOf(name: string, { fonts: [font] }: SourceFamily): string {
+  if (!font || !/[^\P{L}\p{sc=Latin}]/u.test(name)) return slug(name);
+  return slug(
+    font.postscriptName.replace(/-[^-]*$/, (ending) => (parseStyleName(ending).plain ? '' : ending)),
+  );
+}
+
 function append<T>(groups: Map<string, [T, ...T[]]>, key: string, item: T): void {
   const group = groups.get(key);
   if (group) group.push(item);
@@ -92,11 +100,7 @@ export function planFamilies(sources: Sources, curated: FamilyLabels): PlannedFa
   const names = listedNames(sources.families);
   const copies = new Map<string, [SourceFamily, ...SourceFamily[]]>();
   for (const family of sources.families) {
-    const name = names.get(family.name) ?? family.name;
-    // A name in another script has no slug, but a PostScript name is always ASCII.
-    const latinName =
-      /[^\P{L}\p{sc=Latin}]/u.test(name) && family.fonts[0]?.postscriptName.replace(/-.*/, '');
-    append(copies, slug(latinName || name), family);
+    append(copies, idOf(names.get(family.name) ?? family.name, family), family);
   }
 
   const labels = new Map<string, [FamilyMetadata, ...FamilyMetadata[]]>();
