@@ -2,8 +2,7 @@ import { YoungSerif_400Regular } from '@expo-google-fonts/young-serif/400Regular
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect, type ReactElement } from 'react';
 import { I18nManager, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -12,8 +11,8 @@ import { Directed } from './components/Directed';
 import { ICON_FONT } from './components/Icon';
 import { useCatalogHost } from './hooks/use-catalog-status';
 import { useInterfaceLanguage, usePrefsLoaded } from './hooks/use-environment';
-import { createI18n } from './i18n/create-i18n';
 import { directionOf, HEADING_FONT_LANGUAGES } from './i18n/languages';
+import { WordsProvider } from './i18n/words';
 import { Tabs } from './navigation/Tabs';
 import { GuideSheet } from './screens/notices/GuideSheet';
 import type { AppStore } from './state/store';
@@ -27,7 +26,6 @@ function Shell(): ReactElement | null {
   const prefsLoaded = usePrefsLoaded();
   const catalogHost = useCatalogHost();
   const language = useInterfaceLanguage();
-  const i18n = useMemo(() => createI18n(language), [language]);
   const direction = directionOf(language);
 
   // The layout turns at once through Directed. This turns the system's own views from the next launch,
@@ -41,7 +39,7 @@ function Shell(): ReactElement | null {
   if (!prefsLoaded || !(fontsLoaded || fontError)) return null;
   const headingFont = fontsLoaded && HEADING_FONT_LANGUAGES.includes(language) ? HEADING_FONT : undefined;
   return (
-    <I18nextProvider i18n={i18n}>
+    <WordsProvider language={language}>
       <ThemeProvider direction={direction} headingFont={headingFont}>
         <CatalogHostContext value={catalogHost}>
           <Directed direction={direction} lang={language} style={styles.app}>
@@ -51,7 +49,7 @@ function Shell(): ReactElement | null {
           </Directed>
         </CatalogHostContext>
       </ThemeProvider>
-    </I18nextProvider>
+    </WordsProvider>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { MARGIN } from '../theme/theme';
 import { Chip } from './Chip';
 

@@ -1,7 +1,7 @@
 import type { Artwork, Family } from '@letterloft/catalog';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { MARGIN, TOUCH_TARGET, useTheme } from '../theme/theme';
 import { Card, CARD_INSETS } from './Card';
 import { Facts } from './Facts';

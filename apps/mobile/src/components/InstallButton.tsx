@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { statusLabel } from '../i18n/install-wording';
 import { Button } from './Button';
 import { canInstall, progressOf, type InstallControls } from './install-controls';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { statusLabel, verbOf } from '../i18n/install-wording';
 import { useTheme } from '../theme/theme';
 import type { Action } from './Button';

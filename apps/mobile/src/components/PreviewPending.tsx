@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { Message } from './Message';
 import { Spinner } from './Spinner';
 

@@ -1,6 +1,6 @@
 import type { RouteId } from '@letterloft/installer';
 import { useState, type ReactElement } from 'react';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { verbOf } from '../i18n/install-wording';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

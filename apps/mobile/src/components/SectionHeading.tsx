@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { MARGIN, TOUCH_TARGET } from '../theme/theme';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';

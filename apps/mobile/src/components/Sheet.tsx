@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { useLayout } from '../theme/layout';
 import { GAP, useTheme } from '../theme/theme';
 import { Button, type Action } from './Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { useTheme } from '../theme/theme';
 
 export function Spinner(): ReactElement {

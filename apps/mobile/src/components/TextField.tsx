@@ -1,7 +1,7 @@
 import { textDirection } from '@letterloft/catalog';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { CONTROL_RADIUS, TOUCH_TARGET, useTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { IconButton, squareTarget } from './IconButton';

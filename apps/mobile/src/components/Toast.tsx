@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { CONTROL_RADIUS, GAP, MARGIN, useTheme } from '../theme/theme';
 import { useAnnouncement } from './Announcement';
 import type { Action } from './Button';

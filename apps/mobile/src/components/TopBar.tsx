@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { TOUCH_TARGET, useTheme } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

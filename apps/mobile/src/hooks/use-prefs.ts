@@ -1,3 +1,5 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { useEffect, useState } from 'react';
 import {
   analyticsToggled,
   languageChosen,
@@ -6,7 +8,7 @@ import {
   sampleTextChanged,
   type UserPrefs,
 } from '../state/prefs';
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { useAfterPaint } from './use-after-paint';
 import { useAppDispatch, useAppSelector } from './use-store';
 
 export { SAMPLE_SIZES };
@@ -26,6 +28,16 @@ export function usePref<Name extends keyof Editable>(
 ): [Editable[Name], (value: Editable[Name]) => void] {
   const dispatch = useAppDispatch();
   return [useAppSelector((state) => state.prefs[name]), (value) => dispatch(CHANGES[name](value))];
+}
+
+/** The choice shows at once. Redrawing every open screen in that language follows a frame later. */
+export function useLanguageChoice(): [UserPrefs['uiLanguage'], (language: UserPrefs['uiLanguage']) => void] {
+  const dispatch = useAppDispatch();
+  const stored = useAppSelector((state) => state.prefs.uiLanguage);
+  const [chosen, choose] = useState(stored);
+  const shown = useAfterPaint(chosen);
+  useEffect(() => void dispatch(languageChosen(shown)), [shown, dispatch]);
+  return [chosen, choose];
 }
 
 export function useHasOwnWords(): boolean {

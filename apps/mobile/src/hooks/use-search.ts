@@ -2,6 +2,7 @@ import type { Family } from '@letterloft/catalog';
 import { useEffect, useMemo, useState } from 'react';
 import { selectSearch } from '../state/catalog';
 import { recentQueriesCleared, searchUsed } from '../state/prefs';
+import { useAfterPaint } from './use-after-paint';
 import { useUserLanguages } from './use-environment';
 import { useAppDispatch, useAppSelector } from './use-store';
 
@@ -30,7 +31,8 @@ export function useSearch(): SearchState {
   const index = useAppSelector(selectSearch);
   const languages = useUserLanguages();
   const [text, type] = useState('');
-  const [query, setQuery] = useState('');
+  const [latestQuery, setQuery] = useState('');
+  const query = useAfterPaint(latestQuery);
 
   useEffect(() => {
     const typed = text.trim();

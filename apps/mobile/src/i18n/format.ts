@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 export interface Formats {
   number(value: number): string;
@@ -27,17 +26,4 @@ export function createFormats(language: string, t: TFunction): Formats {
     date: (value) => date.format(value),
     dayAndMonth: (value) => dayAndMonth.format(value),
   };
-}
-
-// Making an Intl formatter is slow, and every card needs one.
-const formatsByLanguage: Partial<Record<string, Formats>> = {};
-
-/** Words, numbers, sizes and dates in the interface language. */
-export function useWords(): { t: TFunction; format: Formats } {
-  const { t, i18n } = useTranslation();
-  return { t, format: formatsOf(i18n.language, t) };
-}
-
-function formatsOf(language: string, t: TFunction): Formats {
-  return (formatsByLanguage[language] ??= createFormats(language, t));
 }

@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useInstallsUnderWay, useMainRoute } from '../hooks/use-installations';
-import { useWords } from '../i18n/format';
+import { useWords } from '../i18n/words';
 import { verbOf } from '../i18n/install-wording';
 import { BrowseScreen } from '../screens/browse/BrowseScreen';
 import { InstalledScreen } from '../screens/installed/InstalledScreen';

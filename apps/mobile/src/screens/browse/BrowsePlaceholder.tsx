@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { GAP, MARGIN, useTheme } from '../../theme/theme';
 import { ROW_CARD_WIDTH } from '../cards/FamilyRow';
 

@@ -8,7 +8,7 @@ import { useRefreshCatalog } from '../../hooks/use-catalog-status';
 import { useUserLanguages } from '../../hooks/use-environment';
 import { useShelfFamilies, useShelvesToShow } from '../../hooks/use-shelves';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { ownNameOf } from '../../i18n/languages';
 import { useTheme } from '../../theme/theme';
 import { AllFontsLink } from '../cards/AllFontsLink';

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useCatalogText } from '../../hooks/use-catalog';
 import { useSeasonEnd, useShelfFamilies } from '../../hooks/use-shelves';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { useLayout } from '../../theme/layout';
 import { CARD_RADIUS, CONTROL_RADIUS, GAP, MARGIN, useTheme } from '../../theme/theme';
 import { ROW_LENGTH } from '../cards/FamilyRow';

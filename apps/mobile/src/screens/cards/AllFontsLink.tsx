@@ -4,7 +4,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useManifest } from '../../hooks/use-catalog';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 
 export function AllFontsLink(): ReactElement {
   const { t } = useWords();

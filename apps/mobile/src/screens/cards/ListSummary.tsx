@@ -6,7 +6,7 @@ import { ChoiceChip } from '../../components/ChoiceChip';
 import { Text } from '../../components/Text';
 import { useCatalogText } from '../../hooks/use-catalog';
 import type { ScriptFilter } from '../../hooks/use-script-filter';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { GAP, MARGIN, TOUCH_TARGET } from '../../theme/theme';
 
 /** How many fonts a list holds, and its writing-system filter. */

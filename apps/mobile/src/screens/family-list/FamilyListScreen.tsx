@@ -3,7 +3,7 @@ import { useCardLines } from '../../hooks/use-card-lines';
 import { useRankedFamilies } from '../../hooks/use-catalog';
 import { useScriptFilter } from '../../hooks/use-script-filter';
 import type { ScreenProps } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { FamilyGrid } from '../cards/FamilyGrid';
 import { ListSummary } from '../cards/ListSummary';
 import { Screen } from '../frame/Screen';

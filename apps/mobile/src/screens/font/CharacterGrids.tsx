@@ -10,7 +10,7 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { useCatalogText } from '../../hooks/use-catalog';
 import { useUserLanguages } from '../../hooks/use-environment';
 import { useFamilyDetails } from '../../hooks/use-previews';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN, useTheme } from '../../theme/theme';
 
 const MAX_GRID_WIDTH = 560;

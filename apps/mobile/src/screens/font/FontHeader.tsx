@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useCatalogText, useLicense } from '../../hooks/use-catalog';
 import { useInstall } from '../../hooks/use-install';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { useLayout } from '../../theme/layout';
 import { MARGIN, TOUCH_TARGET } from '../../theme/theme';
 import { InstallActions } from './InstallActions';

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useInstall } from '../../hooks/use-install';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { failureSentence, statusLabel } from '../../i18n/install-wording';
 import { GAP, TOUCH_TARGET } from '../../theme/theme';
 import { RemoveButton } from '../../components/RemoveButton';

@@ -10,7 +10,7 @@ import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useFamilyDetails } from '../../hooks/use-previews';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 
 const WEIGHT_WIDTH = 40;
 

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { Message } from '../../components/Message';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { useCatalogFault, useCatalogPresence, useRefreshCatalog } from '../../hooks/use-catalog-status';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 
 interface Props {
   title: string;

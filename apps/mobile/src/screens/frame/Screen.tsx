@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { TopBar } from '../../components/TopBar';
+import { useAfterPaint } from '../../hooks/use-after-paint';
 import { useCatalogFault, useCatalogPresence } from '../../hooks/use-catalog-status';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 
 function CatalogBanner(): ReactElement | null {
   const { t } = useWords();
@@ -28,6 +29,7 @@ interface Props {
 export function Screen({ title, barColors, children }: Props): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const stack = useStack();
+  const opened = useAfterPaint(true, false);
   const paddingHorizontal = Math.max(left, right);
   return (
     <>
@@ -36,7 +38,7 @@ export function Screen({ title, barColors, children }: Props): ReactElement {
         {title !== undefined && <TopBar title={title} ink={barColors?.text} onBack={() => stack.goBack()} />}
       </View>
       <View role="main" style={{ flex: 1, paddingHorizontal }}>
-        {children}
+        {opened && children}
       </View>
     </>
   );

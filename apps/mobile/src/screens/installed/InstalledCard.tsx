@@ -15,7 +15,7 @@ import { useFamily } from '../../hooks/use-catalog';
 import { useInstall, type Install } from '../../hooks/use-install';
 import { useInstallation } from '../../hooks/use-installations';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { failureSentence, statusLabel, verbOf } from '../../i18n/install-wording';
 import { MARGIN, TOUCH_TARGET } from '../../theme/theme';
 

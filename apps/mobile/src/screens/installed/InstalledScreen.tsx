@@ -8,7 +8,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { Spinner } from '../../components/Spinner';
 import { useListedFamilyIds, useMainRoute, useRemoveAll } from '../../hooks/use-installations';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { verbOf } from '../../i18n/install-wording';
 import { gridRowStyle, useLayout } from '../../theme/layout';
 import { inRows } from '../cards/grid-rows';

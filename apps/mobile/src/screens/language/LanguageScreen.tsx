@@ -4,14 +4,14 @@ import { ReadingPage } from '../../components/ReadingPage';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
-import { usePref } from '../../hooks/use-prefs';
-import { useWords } from '../../i18n/format';
+import { useLanguageChoice } from '../../hooks/use-prefs';
+import { useWords } from '../../i18n/words';
 import { OWN_NAMES } from '../../i18n/languages';
 import { Screen } from '../frame/Screen';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useWords();
-  const [chosen, choose] = usePref('uiLanguage');
+  const [chosen, choose] = useLanguageChoice();
   return (
     <Screen title={t('settings.language')}>
       <ReadingPage>

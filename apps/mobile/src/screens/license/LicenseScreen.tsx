@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useFamily, useLicense } from '../../hooks/use-catalog';
 import { useFamilyDetails } from '../../hooks/use-previews';
 import type { ScreenProps } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN } from '../../theme/theme';
 import { GoneScreen } from '../frame/GoneScreen';
 import { Screen } from '../frame/Screen';

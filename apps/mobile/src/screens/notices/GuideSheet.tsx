@@ -6,7 +6,7 @@ import { Sheet } from '../../components/Sheet';
 import { Steps } from '../../components/Steps';
 import { Text } from '../../components/Text';
 import { useGuide, type OpenGuide } from '../../hooks/use-notices';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { verbOf } from '../../i18n/install-wording';
 
 interface Content {

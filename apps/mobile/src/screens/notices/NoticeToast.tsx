@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { Toast } from '../../components/Toast';
 import { useToast, type OpenToast } from '../../hooks/use-notices';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { failureSentence, verbOf } from '../../i18n/install-wording';
 
 function sentenceOf(t: TFunction, toast: OpenToast): string {

@@ -4,7 +4,7 @@ import { LegalText } from '../../components/LegalText';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN, READING_WIDTH } from '../../theme/theme';
 import { Screen } from '../frame/Screen';
 import packages from './packages.json';

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useUserLanguages } from '../../hooks/use-environment';
 import { usePref } from '../../hooks/use-prefs';
 import { usePreviewFace } from '../../hooks/use-previews';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN } from '../../theme/theme';
 
 export function SamplePreview({

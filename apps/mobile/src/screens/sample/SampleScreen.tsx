@@ -9,7 +9,7 @@ import { TextField } from '../../components/TextField';
 import { useFamily } from '../../hooks/use-catalog';
 import { usePref } from '../../hooks/use-prefs';
 import type { ScreenProps } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { GAP } from '../../theme/theme';
 import { GoneScreen } from '../frame/GoneScreen';
 import { Screen } from '../frame/Screen';

@@ -5,7 +5,7 @@ import { Directed } from '../../components/Directed';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { SAMPLE_SIZES, usePref } from '../../hooks/use-prefs';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { TOUCH_TARGET, useTheme } from '../../theme/theme';
 
 /** A slider, between buttons that give exact sizes and serve a keyboard. */

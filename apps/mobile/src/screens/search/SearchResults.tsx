@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { useCardLines } from '../../hooks/use-card-lines';
 import { useScriptFilter } from '../../hooks/use-script-filter';
 import type { SearchAnswer } from '../../hooks/use-search';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN } from '../../theme/theme';
 import { FamilyGrid } from '../cards/FamilyGrid';
 import { ListSummary } from '../cards/ListSummary';

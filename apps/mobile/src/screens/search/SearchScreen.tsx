@@ -5,7 +5,7 @@ import { ScreenTitle } from '../../components/ScreenTitle';
 import { Spinner } from '../../components/Spinner';
 import { TextField } from '../../components/TextField';
 import { useSearch } from '../../hooks/use-search';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN } from '../../theme/theme';
 import { CatalogGate } from '../frame/CatalogGate';
 import { Screen } from '../frame/Screen';

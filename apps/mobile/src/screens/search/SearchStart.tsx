@@ -5,7 +5,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useRecentQueries } from '../../hooks/use-search';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { MARGIN } from '../../theme/theme';
 import { AllFontsLink } from '../cards/AllFontsLink';
 import { CHIP_STYLES } from './style-chips';

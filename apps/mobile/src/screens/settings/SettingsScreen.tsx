@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { usePref } from '../../hooks/use-prefs';
 import { usePreviewCache } from '../../hooks/use-previews';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { OWN_NAMES } from '../../i18n/languages';
 import { useTheme } from '../../theme/theme';
 import { Screen } from '../frame/Screen';

@@ -19,7 +19,7 @@ import { Text } from '../../components/Text';
 import { usePref } from '../../hooks/use-prefs';
 import { usePreviewFace } from '../../hooks/use-previews';
 import type { ScreenProps } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { useTheme } from '../../theme/theme';
 import { CatalogCard, type CatalogCardProps } from '../cards/CatalogCard';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/TextField';
 import { usePref } from '../../hooks/use-prefs';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { useLayout } from '../../theme/layout';
 import { GAP, MARGIN, READING_WIDTH, useTheme } from '../../theme/theme';
 import { ShelfTitle } from '../cards/ShelfTitle';

@@ -9,7 +9,7 @@ import { useLargePreviewQuestion } from '../../hooks/use-previews';
 import { useScriptFilter } from '../../hooks/use-script-filter';
 import { useShelfFamilies, useShelfGroups } from '../../hooks/use-shelves';
 import type { ScreenProps } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/format';
+import { useWords } from '../../i18n/words';
 import { useTheme } from '../../theme/theme';
 import { FamilyGrid } from '../cards/FamilyGrid';
 import type { GridGroup } from '../cards/grid-rows';
