@@ -3,8 +3,13 @@ import type { Appender, Files } from '@letterloft/installer';
 /** A browser keeps a write only once its stream closes, so this is the most that a reload can lose. */
 const COMMIT_DELAY_MS = 200;
 
-/** Chromium shows a write under way as a file of its own. */
-const isSwapFile = (name: string): boolean => name.endsWith('.crswap');
+/** Browsers can move a private file, though TypeScript's DOM types do not say so. */
+interface MovableFile extends FileSystemFileHandle {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+}
+
+/** Our own draft of a new file, or Chromium's of a changed one. */
+const isDraft = (name: string): boolean => /\.(?:draft|crswap)$/.test(name);
 
 function ifMissing<T>(fallback: T): (error: unknown) => T {
   return (error) => {
@@ -67,14 +72,19 @@ export function createPrivateFiles(root: string): Files {
   const read = async (path: string): Promise<File> => (await handleOf(path)).getFile();
 
   return {
-    // A new file is there, empty, before its first write lands.
-    size: (path) => read(path).then(({ size }) => size || undefined, ifMissing(undefined)),
+    size: (path) => read(path).then(({ size }) => size, ifMissing(undefined)),
     readBytes: async (path) => new Uint8Array(await (await read(path)).arrayBuffer()),
     readText: async (path) => (await read(path)).text(),
     async write(path, content) {
-      const stream = await (await handleOf(path, true)).createWritable();
+      const [folder, name] = await locate(path, true);
+      // A stream replaces a file in one step, but a new file would be there, empty, until it closes.
+      const file = await folder
+        .getFileHandle(name)
+        .catch(() => folder.getFileHandle(`${name}.draft`, { create: true }));
+      const stream = await file.createWritable();
       await stream.write(content);
       await stream.close();
+      if (file.name !== name) await (file as MovableFile).move(folder, name);
     },
     openForAppend: async (path) => appenderOf(await handleOf(path, true)),
     remove: (path) =>
@@ -84,7 +94,7 @@ export function createPrivateFiles(root: string): Files {
     async list(path) {
       const names: string[] = [];
       const folder = await folderAt(segmentsOf(path)).catch(ifMissing(undefined));
-      for await (const name of folder?.keys() ?? []) if (!isSwapFile(name)) names.push(name);
+      for await (const name of folder?.keys() ?? []) if (!isDraft(name)) names.push(name);
       return names;
     },
     uri: async (path) => URL.createObjectURL(await read(path)),

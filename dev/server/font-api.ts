@@ -18,7 +18,8 @@ const partsSchema = v.pipe(
 
 async function uploadedFonts(request: Request): Promise<FontUpload[]> {
   const body = new Response(request.body, { headers: { 'Content-Type': request.get('Content-Type') ?? '' } });
-  const parts = v.parse(partsSchema, [...(await body.formData().catch(() => []))]);
+  const form = (await body.formData().catch(() => [])) as Iterable<unknown>;
+  const parts = v.parse(partsSchema, [...form]);
   return Promise.all(
     parts.map(async ([postscriptName, blob]) => ({
       postscriptName,

@@ -39,12 +39,8 @@ export function createComputer(platform: NodeJS.Platform = 'linux') {
     /** Every file and folder in the font folder, hidden ones too. */
     files,
 
-    /** Installs a font as another program would, and returns where it is. */
-    addFont(file: string) {
-      const copy = path.join(dir, path.basename(file));
-      fs.copyFileSync(file, copy);
-      return copy;
-    },
+    /** Installs a font as another program would. */
+    addFont: (file: string) => fs.copyFileSync(file, path.join(dir, path.basename(file))),
 
     /** Deletes a font file from the font folder, as a user might. */
     deleteFont(fileName: string) {
