@@ -8,6 +8,7 @@ import { Button, type Action } from './Button';
 import { Directed } from './Directed';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useModalTurn } from './use-modal-turn';
 
 interface Props {
   title: string;
@@ -25,6 +26,7 @@ export function Sheet({ title, onClose, actions, children }: Props): ReactElemen
   const justifyContent = useLayout().columns > 1 ? 'center' : 'flex-end';
   return (
     <Modal
+      visible={useModalTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -10,7 +10,7 @@ export interface Slot {
 
 export const SLOTS = {
   name: { letterHeight: 20, height: 48, baseline: 34 },
-  line: { letterHeight: 13, height: 30, baseline: 20 },
+  line: { letterHeight: 15, height: 32, baseline: 22 },
   tile: { letterHeight: 17, height: 40, baseline: 28 },
   style: { letterHeight: 18, height: 52, baseline: 34 },
   header: { letterHeight: 30, height: 76, baseline: 52 },

@@ -30,7 +30,7 @@ export interface PreviewFace extends DetailsRequest {
 }
 
 /** Loads one style for live text. On a shelf, a large face first asks before it uses mobile data. */
-export function usePreviewFace(family: Family, styleId: string, shelfId?: string): PreviewFace {
+export function usePreviewFace(family: Family, styleId: string | undefined, shelfId?: string): PreviewFace {
   const dispatch = useAppDispatch();
   const request = useFamilyDetails(family);
   const style = request.details?.styles.find((candidate) => candidate.styleId === styleId);

@@ -37,6 +37,7 @@ function TabNavigator(): ReactElement {
         tabBarStyle: { height: 58 + bottom, paddingTop: 2 },
         // The label takes the tab's padding too, which long words need on a small phone.
         tabBarLabelStyle: { fontSize: 12, lineHeight: 17, marginHorizontal: -5, maxWidth: '115%' },
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
       }}

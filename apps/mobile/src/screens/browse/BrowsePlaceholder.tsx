@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   title: { width: 168, height: 20, marginVertical: 4, borderRadius: 8 },
   description: { width: 112, height: 12, marginTop: 4, marginBottom: 12, borderRadius: 8 },
   cards: { flexDirection: 'row', gap: GAP },
-  card: { width: ROW_CARD_WIDTH, height: 136 },
+  card: { width: ROW_CARD_WIDTH, height: 138 },
 });

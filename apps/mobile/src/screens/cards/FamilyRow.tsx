@@ -1,10 +1,11 @@
 import type { Family, Shelf } from '@letterloft/catalog';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from '../../components/Carousel';
 import { SLOTS } from '../../components/lettering-fit';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useCardLines } from '../../hooks/use-card-lines';
+import { useLayout } from '../../theme/layout';
 import { CatalogCard } from './CatalogCard';
 
 export const ROW_CARD_WIDTH = 236;
@@ -23,6 +24,11 @@ interface Props {
 /** A titled sideways row of cards. */
 export function FamilyRow({ title, description, families, shelf, onSeeAll }: Props): ReactElement | null {
   const linesOf = useCardLines({ shelf, most: 1 });
+  // Larger text gets wider cards, so that their captions still fit.
+  const width = Math.min(
+    useLayout().contentWidth,
+    ROW_CARD_WIDTH * Math.max(1, useWindowDimensions().fontScale),
+  );
   if (families.length === 0) return null;
   const shown = families.slice(0, ROW_LENGTH);
   // A card that mounts later must not make the row taller.
@@ -32,9 +38,9 @@ export function FamilyRow({ title, description, families, shelf, onSeeAll }: Pro
       <SectionHeading title={title} description={description} onPress={onSeeAll} />
       <Carousel
         items={shown}
-        itemWidth={ROW_CARD_WIDTH}
+        itemWidth={width}
         renderItem={(family) => (
-          <CatalogCard key={family.id} family={family} width={ROW_CARD_WIDTH} linesOf={linesOf}>
+          <CatalogCard key={family.id} family={family} width={width} linesOf={linesOf}>
             {linesOf(family).length === 0 && lineRoom}
           </CatalogCard>
         )}

@@ -11,7 +11,7 @@ import { useInstall } from '../../hooks/use-install';
 import { useStack } from '../../hooks/use-stack';
 import { useWords } from '../../i18n/words';
 import { useLayout } from '../../theme/layout';
-import { MARGIN, TOUCH_TARGET } from '../../theme/theme';
+import { MARGIN } from '../../theme/theme';
 import { InstallActions } from './InstallActions';
 
 // The size is that of the version on offer, which only the install status knows.
@@ -60,10 +60,9 @@ export function FontHeader({ family }: { family: Family }): ReactElement {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: MARGIN },
   license: {
-    minHeight: TOUCH_TARGET,
+    paddingVertical: 12,
     maxWidth: '100%',
     alignSelf: 'flex-start',
-    justifyContent: 'center',
     marginTop: -12,
     marginBottom: 4,
   },

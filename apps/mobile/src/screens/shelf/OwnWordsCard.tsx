@@ -17,7 +17,7 @@ import { FaceText, roomyLine } from '../../components/FaceText';
 import { SLOTS } from '../../components/lettering-fit';
 import { Text } from '../../components/Text';
 import { usePref } from '../../hooks/use-prefs';
-import { usePreviewFace } from '../../hooks/use-previews';
+import { useFamilyDetails, usePreviewFace } from '../../hooks/use-previews';
 import type { ScreenProps } from '../../hooks/use-stack';
 import { useWords } from '../../i18n/words';
 import { useTheme } from '../../theme/theme';
@@ -72,14 +72,13 @@ export function OwnWordsCard({ family, width }: CatalogCardProps): ReactElement 
   const { colors } = useTheme();
   const { shelfId } = useRoute<ScreenProps<'Shelf'>['route']>().params;
   const words = useDeferredValue(onOneLine(usePref('sampleText')[0]));
-  const { details, fontFamily, failed, heldBack } = usePreviewFace(
-    family,
-    regularStyle(family.styles).id,
-    shelfId,
-  );
-
+  const { details } = useFamilyDetails(family);
   const runs = details ? splitByCoverage(words, details.ranges) : [];
   const missing = missingLetters(runs);
+  // A font that cannot write the words is not worth downloading.
+  const styleId = missing.length === 0 ? regularStyle(family.styles).id : undefined;
+  const { fontFamily, failed, heldBack } = usePreviewFace(family, styleId, shelfId);
+
   let remark: string | undefined;
   if (missing.length > 0) remark = t('sample.missing', { letters: missing.join(' ') });
   else if (heldBack) remark = t('shelf.previewWaits');
