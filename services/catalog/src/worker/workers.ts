@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { deserialize, serialize } from 'node:v8';
+import { isUint8Array } from 'node:util/types';
 import { Piscina } from 'piscina';
 import { codeFingerprint } from '../code-fingerprint';
 import { sha256 } from '../hash';
@@ -10,6 +10,11 @@ import type { JobOf, Outcome, ResultOf, TaskName } from './tasks';
 
 /** Each thread takes about 250 MB, and a build should stay under 2 GB. */
 const MAX_THREADS = 4;
+
+const bytesToText = (_: string, value: unknown): unknown =>
+  isUint8Array(value) ? { base64: Buffer.from(value).toString('base64') } : value;
+const textToBytes = (_: string, value: { base64?: string } | null): unknown =>
+  value?.base64 === undefined ? value : Buffer.from(value.base64, 'base64');
 
 /** Runs jobs on worker threads, and remembers each result for as long as its job and the code stay the same. */
 export class Workers {
@@ -49,7 +54,7 @@ export class Workers {
   recall<T extends TaskName>(task: T, job: JobOf<T>): Outcome<T> | undefined {
     const key = this.keyOf(task, job);
     try {
-      const outcome: Outcome<T> = deserialize(readFileSync(join(this.cache, key)));
+      const outcome: Outcome<T> = JSON.parse(readFileSync(join(this.cache, key), 'utf8'), textToBytes);
       return arePublished(this.out, outcome.files) ? this.use(key, outcome) : undefined;
     } catch {
       return undefined;
@@ -75,7 +80,8 @@ export class Workers {
     });
     const outcome: Outcome<T> = await this.pool.run({ task, job, out: this.out });
     const key = this.keyOf(task, job);
-    if (worthKeeping(outcome.result)) writeAtomically(join(this.cache, key), serialize(outcome));
+    if (worthKeeping(outcome.result))
+      writeAtomically(join(this.cache, key), JSON.stringify(outcome, bytesToText));
     return this.use(key, outcome).result;
   }
 
