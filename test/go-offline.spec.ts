@@ -1,3 +1,4 @@
+import { detailsUrl } from '@letterloft/catalog';
 import { row } from './support/cards';
 import { changeDevSettings } from './support/dev-settings';
 import { expect, test } from './support/fixtures';
@@ -29,6 +30,17 @@ test('a Wi-Fi sign-in page is not a catalog', async ({ page, catalog }) => {
   catalog.answer('manifest.json', (_, response) => response.send('<h1>Sign in</h1>'));
   await page.goto('/');
   await expect(page.getByText('Catalog needs a connection')).toBeVisible();
+});
+
+test('a preview that never arrives offers Retry', async ({ page, catalog }) => {
+  const stalled = `/catalog/${detailsUrl(catalog.family('Lora'))}`;
+  await page.route(stalled, () => undefined, { times: 1 });
+  await page.clock.install();
+  await page.goto('/');
+  await Promise.all([page.waitForRequest(stalled), openFont(page, 'Lora')]);
+  await page.clock.fastForward(15_000);
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('img', { name: /A.*B.*C/ })).toBeVisible();
 });
 
 test('a second launch asks only whether the catalog has changed', async ({ page, catalog }) => {

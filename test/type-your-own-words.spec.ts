@@ -1,3 +1,5 @@
+import { detailsUrl } from '@letterloft/catalog';
+import { readFileSync } from 'node:fs';
 import { card, cardsIn, fontRequests, fontsUsedBy, grid, openShelf, scrollTo } from './support/cards';
 import { expect, test } from './support/fixtures';
 import { button, openFont, openTab } from './support/user-steps';
@@ -5,6 +7,11 @@ import { button, openFont, openTab } from './support/user-steps';
 const sampleField = (page) => page.getByRole('textbox', { name: 'Sample text' });
 const shelfField = (page) => page.getByRole('textbox', { name: 'Type your own words' });
 const sample = (page) => page.getByRole('main').getByTestId('face-text');
+
+function previewFontUrl(catalog, name) {
+  const details = readFileSync(catalog.fileOf(detailsUrl(catalog.family(name))), 'utf8');
+  return JSON.parse(details).styles[0].previewFontUrl;
+}
 
 async function tryFont(page, name) {
   await openFont(page, name);
@@ -119,8 +126,8 @@ test('a shelf redraws its visible cards in the typed words, and shares them with
   await expect(sampleField(page)).toHaveValue('Rose & 花');
 });
 
-test('a face that is still loading is cancelled when its card scrolls away', async ({ page }) => {
-  const face = /great-vibes.*\.ttf$/;
+test('a face that is still loading is cancelled when its card scrolls away', async ({ page, catalog }) => {
+  const face = new RegExp(previewFontUrl(catalog, 'Great Vibes'));
   await page.route(face, () => undefined);
   await openShelf(page, 'Wedding');
   await Promise.all([page.waitForRequest(face), shelfField(page).fill('Rose')]);
@@ -139,7 +146,7 @@ test.describe('on mobile data', () => {
     await expect(card(page, 'caveat')).toContainText('Hello');
     await scrollTo(grid(page), card(page, 'yusei-magic'));
     await expect(card(page, 'yusei-magic')).toContainText('not loaded on mobile data');
-    expect(fontRequests(catalog).join()).not.toContain('yusei-magic');
+    expect(fontRequests(catalog)).not.toContain(previewFontUrl(catalog, 'Yusei Magic'));
 
     await button(page, 'Load previews').click();
     await expect(card(page, 'yusei-magic')).toContainText('Hello');

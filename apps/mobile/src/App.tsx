@@ -14,6 +14,7 @@ import { useInterfaceLanguage, usePrefsLoaded } from './hooks/use-environment';
 import { directionOf, HEADING_FONT_LANGUAGES } from './i18n/languages';
 import { WordsProvider } from './i18n/words';
 import { Tabs } from './navigation/Tabs';
+import { CatalogAnnouncement } from './screens/frame/CatalogBanner';
 import { GuideSheet } from './screens/notices/GuideSheet';
 import type { AppStore } from './state/store';
 import { HEADING_FONT } from './theme/theme';
@@ -45,6 +46,7 @@ function Shell(): ReactElement | null {
           <Directed direction={direction} lang={language} style={styles.app}>
             <Tabs onReady={SplashScreen.hide} />
             <GuideSheet />
+            <CatalogAnnouncement />
             <StatusBar />
           </Directed>
         </CatalogHostContext>

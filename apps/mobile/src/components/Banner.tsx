@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MARGIN, useTheme } from '../theme/theme';
-import { useAnnouncement } from './Announcement';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,7 +16,6 @@ export function Banner({
   actions?: Action[];
 }): ReactElement {
   const { colors } = useTheme();
-  useAnnouncement(text);
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.accentTint }]}>
       <View style={styles.line}>

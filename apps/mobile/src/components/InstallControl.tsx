@@ -56,7 +56,14 @@ export function InstallControl({
     case 'waitingInSettings':
       return <RoundButton icon="clock" label={describe()} onPress={showSettingsSteps} />;
     case 'removing':
-      return <ActivityIndicator aria-label={describe()} color={colors.accent} style={squareTarget} />;
+      return (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={describe()}
+          color={colors.accent}
+          style={squareTarget}
+        />
+      );
     case 'installed':
     case 'builtIn':
       return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { MARGIN } from '../theme/theme';
 import { Directed } from './Directed';
 import { Text } from './Text';
 
@@ -14,10 +15,14 @@ function reflow(text: string): string {
 /** Licences are in English, so they run left to right in any layout. */
 export function LegalText({ text }: { text: string }): ReactElement {
   return (
-    <Directed direction="ltr" lang="en">
-      <Text variant="detail" selectable>
-        {reflow(text)}
-      </Text>
+    <Directed direction="ltr" lang="en" style={{ gap: MARGIN }}>
+      {reflow(text)
+        .split(/\n{2,}/)
+        .map((paragraph, index) => (
+          <Text key={index} variant="detail" selectable>
+            {paragraph}
+          </Text>
+        ))}
     </Directed>
   );
 }

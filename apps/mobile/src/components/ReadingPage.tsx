@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { READING_WIDTH } from '../theme/theme';
 
 /** A scrolling column that stays narrow enough to read on a tablet. */
@@ -10,13 +10,14 @@ export function ReadingPage({ children }: { children: ReactNode }): ReactElement
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={styles.column}
+      contentContainerStyle={styles.page}
     >
-      {children}
+      <View style={[styles.page, styles.column]}>{children}</View>
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  page: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
 });

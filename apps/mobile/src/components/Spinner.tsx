@@ -7,7 +7,8 @@ export function Spinner(): ReactElement {
   const { t } = useWords();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={useTheme().colors.accent}
       style={{ flexGrow: 1 }}
     />

@@ -32,7 +32,7 @@ export function TextField({ label, icon, value, onChangeText, ...props }: Props)
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
-        selectionColor={colors.accent}
+        cursorColor={colors.accent}
         autoCorrect={false}
         value={value}
         onChangeText={onChangeText}

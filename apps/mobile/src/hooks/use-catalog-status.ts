@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { refreshCatalog, selectManifest } from '../state/catalog';
 import type { CatalogFault } from '../state/manifest-download';
 import { useAppDispatch, useAppSelector, usePorts } from './use-store';
@@ -18,6 +18,19 @@ export function useCatalogPresence(): 'present' | 'loading' | 'missing' {
 export function useRefreshCatalog(): () => Promise<void> {
   const dispatch = useAppDispatch();
   return () => dispatch(refreshCatalog());
+}
+
+/** Only a pull shows the spinner, and it stays for a refresh that was already under way. */
+export function usePullToRefresh(): { refreshing: boolean; onRefresh: () => void } {
+  const refresh = useRefreshCatalog();
+  const [pulled, setPulled] = useState(false);
+  const refreshing = useAppSelector((state) => pulled && state.catalog.loading);
+  if (pulled && !refreshing) setPulled(false);
+  const onRefresh = (): void => {
+    void refresh();
+    setPulled(true);
+  };
+  return { refreshing, onRefresh };
 }
 
 export function useCatalogHost(): { manifestUrl: string; reachable: boolean } {

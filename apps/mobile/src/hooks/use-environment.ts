@@ -1,4 +1,4 @@
-import type { InterfaceLanguage } from '@letterloft/catalog';
+import { interfaceLanguage, type InterfaceLanguage } from '@letterloft/catalog';
 import { selectInterfaceLanguage, selectUserLanguages } from '../state/environment';
 import { useAppSelector } from './use-store';
 
@@ -8,6 +8,11 @@ export function usePrefsLoaded(): boolean {
 
 export function useInterfaceLanguage(): InterfaceLanguage {
   return useAppSelector(selectInterfaceLanguage);
+}
+
+/** The language that the system runs the app in, whatever is chosen in Settings. */
+export function useSystemLanguage(): InterfaceLanguage {
+  return useAppSelector((state) => interfaceLanguage('system', state.environment.locales));
 }
 
 export function useUserLanguages(): string[] {

@@ -3,13 +3,25 @@ import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import * as v from 'valibot';
 import type { Services } from './store';
 
-type Job = (services: Services, signal: AbortSignal) => Promise<unknown>;
+const TIMEOUT_MS = 15_000;
+const SLOWEST_BYTES_PER_MS = 20;
 
-const runJob: BaseQueryFn<Job, unknown, string> = (job, { extra, signal }) =>
-  job(extra as Services, signal).then(
-    (data) => ({ data }),
-    (error: unknown) => ({ error: String(error) }),
-  );
+interface Job {
+  run(services: Services, signal: AbortSignal): Promise<unknown>;
+  /** A large download gets more time. */
+  bytes?: number;
+}
+
+/** A stalled request must end, so that the screen can offer Retry. */
+const runJob: BaseQueryFn<Job, unknown, string> = ({ run, bytes = 0 }, { extra, signal, abort }) => {
+  const timer = setTimeout(abort, TIMEOUT_MS + bytes / SLOWEST_BYTES_PER_MS);
+  return run(extra as Services, signal)
+    .then(
+      (data) => ({ data }),
+      (error: unknown) => ({ error: String(error) }),
+    )
+    .finally(() => clearTimeout(timer));
+};
 
 const detailsFile = v.pipe(v.string(), v.parseJson(), familyDetailsSchema);
 
@@ -19,42 +31,37 @@ export const previewsApi = createApi({
   baseQuery: runJob,
   endpoints: (build) => ({
     details: build.query<FamilyDetails, string>({
-      query:
-        (url) =>
-        async ({ previewCache, ports }, signal) => {
+      query: (url) => ({
+        run: async ({ previewCache, ports }, signal) => {
           const isSound = (content: Uint8Array): boolean =>
             v.is(detailsFile, new TextDecoder().decode(content));
           const path = await previewCache.obtain({ url, styleId: null, isSound }, signal);
           return v.parse(detailsFile, await ports.cache.readText(path));
         },
+      }),
     }),
     /** Resolves to the name that draws the style as a `fontFamily`. */
     face: build.query<string, FamilyDetails['styles'][number]>({
-      query:
-        ({ styleId, previewFontUrl: url, previewFontBytes }) =>
-        async ({ previewCache, ports }, signal) => {
+      query: ({ styleId, previewFontUrl: url, previewFontBytes: bytes }) => ({
+        bytes,
+        run: async ({ previewCache, ports }, signal) => {
           const path = await previewCache.obtain(
-            { url, styleId, isSound: ({ length }) => length === previewFontBytes },
+            { url, styleId, isSound: ({ length }) => length === bytes },
             signal,
           );
           const alias = path.replace(/\W/g, '-');
           await ports.loadFace(alias, await ports.cache.uri(path));
           return alias;
         },
+      }),
       // Dropping the entry aborts its download, so a card that scrolls away stops loading.
       keepUnusedDataFor: 0,
     }),
     cacheSize: build.query<number, undefined>({
-      query:
-        () =>
-        ({ previewCache }) =>
-          previewCache.totalBytes(),
+      query: () => ({ run: ({ previewCache }) => previewCache.totalBytes() }),
     }),
-    clearCache: build.mutation<unknown, undefined>({
-      query:
-        () =>
-        ({ previewCache }) =>
-          previewCache.clear().then(() => null),
+    clearCache: build.mutation<null, undefined>({
+      query: () => ({ run: ({ previewCache }) => previewCache.clear().then(() => null) }),
     }),
   }),
 });

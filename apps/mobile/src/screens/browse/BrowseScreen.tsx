@@ -1,10 +1,10 @@
 import type { Shelf } from '@letterloft/catalog';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 import { List } from '../../components/List';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { useCatalogText, useRankedFamilies } from '../../hooks/use-catalog';
-import { useRefreshCatalog } from '../../hooks/use-catalog-status';
+import { usePullToRefresh } from '../../hooks/use-catalog-status';
 import { useUserLanguages } from '../../hooks/use-environment';
 import { useShelfFamilies, useShelvesToShow } from '../../hooks/use-shelves';
 import { useStack } from '../../hooks/use-stack';
@@ -54,13 +54,7 @@ function ShelfRow({ shelf }: { shelf: Shelf }): ReactElement {
 function Shelves(): ReactElement {
   const { colors } = useTheme();
   const { featured, rows } = useShelvesToShow();
-  const refreshCatalog = useRefreshCatalog();
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh = async (): Promise<void> => {
-    setRefreshing(true);
-    await refreshCatalog();
-    setRefreshing(false);
-  };
+  const pull = usePullToRefresh();
 
   // Keyed, so that a recycled row does not keep another shelf's sideways scroll.
   const items = useMemo(
@@ -79,14 +73,7 @@ function Shelves(): ReactElement {
       keyExtractor={(item) => String(item.key)}
       ListHeaderComponent={<ScreenTitle title={APP_NAME} />}
       ListFooterComponent={AllFontsLink}
-      refreshControl={
-        <RefreshControl
-          refreshing={refreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-        />
-      }
+      refreshControl={<RefreshControl {...pull} tintColor={colors.accent} colors={[colors.accent]} />}
     />
   );
 }

@@ -3,23 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner } from '../../components/Banner';
 import { TopBar } from '../../components/TopBar';
 import { useAfterPaint } from '../../hooks/use-after-paint';
-import { useCatalogFault, useCatalogPresence } from '../../hooks/use-catalog-status';
 import { useStack } from '../../hooks/use-stack';
-import { useWords } from '../../i18n/words';
-
-function CatalogBanner(): ReactElement | null {
-  const { t } = useWords();
-  const fault = useCatalogFault();
-  if (useCatalogPresence() !== 'present' || !fault) return null;
-  return fault === 'unreachable' ? (
-    <Banner icon="wifi-off" text={t('catalog.offline')} />
-  ) : (
-    <Banner icon="arrow-up-circle" text={t('catalog.needsUpdate')} />
-  );
-}
+import { CatalogBanner } from './CatalogBanner';
 
 interface BarColors {
   background: string;

@@ -1,8 +1,7 @@
-import { missingLetters, pangramFor, splitByCoverage, textDirection, type Family } from '@letterloft/catalog';
+import { missingLetters, pangramFor, splitByCoverage, type Family } from '@letterloft/catalog';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
-import { Directed } from '../../components/Directed';
 import { FaceText } from '../../components/FaceText';
 import { PreviewPending } from '../../components/PreviewPending';
 import { Text } from '../../components/Text';
@@ -46,15 +45,13 @@ export function SamplePreview({
         </Text>
       )}
       <Card style={styles.card}>
-        <Directed direction={textDirection(shown)}>
-          <FaceText
-            runs={runs}
-            fontFamily={fontFamily}
-            fontSize={size}
-            metrics={details.metrics}
-            style={{ marginHorizontal }}
-          />
-        </Directed>
+        <FaceText
+          runs={runs}
+          fontFamily={fontFamily}
+          fontSize={size}
+          metrics={details.metrics}
+          style={{ marginHorizontal }}
+        />
       </Card>
     </>
   );

@@ -1,10 +1,12 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Directed } from '../../components/Directed';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useSystemLanguage } from '../../hooks/use-environment';
 import { SAMPLE_SIZES, usePref } from '../../hooks/use-prefs';
+import { directionOf } from '../../i18n/languages';
 import { useWords } from '../../i18n/words';
 import { TOUCH_TARGET, useTheme } from '../../theme/theme';
 
@@ -14,13 +16,16 @@ export function SizeControl(): ReactElement {
   const { colors } = useTheme();
   const [size, setSize] = usePref('sampleSize');
   const points = t('sample.points', { value: format.number(size) });
+  // On iOS the slider follows the system's language, not the layout. Mirrored in a browser, it moves backwards.
+  const systemDirection = directionOf(useSystemLanguage());
+  const direction = Platform.OS === 'ios' ? systemDirection : 'ltr';
   return (
     <View style={styles.row}>
-      {/* Mirrored, the browser's slider moves against the pointer. */}
-      <Directed direction="ltr" style={[styles.row, styles.fill]}>
+      <Directed direction={direction} style={[styles.row, styles.fill]}>
         <IconButton label={t('sample.smaller')} icon="minus" onPress={() => setSize(size - 1)} />
         <Slider
-          aria-label={t('sample.size')}
+          accessibilityLabel={t('sample.size')}
+          accessibilityValue={{ text: points }}
           aria-valuemin={SAMPLE_SIZES.min}
           aria-valuemax={SAMPLE_SIZES.max}
           aria-valuenow={size}

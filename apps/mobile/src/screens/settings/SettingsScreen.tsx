@@ -50,7 +50,7 @@ function AnalyticsSetting(): ReactElement {
           </Text>
         </View>
         <Switch
-          aria-label={t('settings.analytics')}
+          accessibilityLabel={t('settings.analytics')}
           value={enabled}
           onValueChange={setEnabled}
           trackColor={{ true: colors.accent, false: colors.muted }}

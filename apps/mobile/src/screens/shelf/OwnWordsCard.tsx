@@ -3,7 +3,6 @@ import {
   missingLetters,
   regularStyle,
   splitByCoverage,
-  textDirection,
   type FaceMetrics,
   type Family,
   type TextRun,
@@ -12,7 +11,6 @@ import { useRoute } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_INSETS } from '../../components/Card';
-import { Directed } from '../../components/Directed';
 import { FaceText, roomyLine } from '../../components/FaceText';
 import { SLOTS } from '../../components/lettering-fit';
 import { Text } from '../../components/Text';
@@ -42,27 +40,24 @@ function fittingLetterHeight(
 }
 
 interface WordsProps {
-  words: string;
   runs: TextRun[];
   fontFamily: string;
   metrics: FaceMetrics;
   letterHeight: number;
 }
 
-function Words({ words, letterHeight, metrics, ...face }: WordsProps): ReactElement {
+function Words({ letterHeight, metrics, ...face }: WordsProps): ReactElement {
   const fontSize = letterHeight / metrics.letterHeight;
   const beside = -metrics.inkBeside * fontSize;
   const top = SLOT.baseline - roomyLine(metrics).baseline * fontSize;
   return (
-    <Directed direction={textDirection(words)} style={styles.line}>
-      <FaceText
-        {...face}
-        metrics={metrics}
-        fontSize={fontSize}
-        numberOfLines={1}
-        style={{ position: 'absolute', top, start: beside, end: beside, maxWidth: '200%' }}
-      />
-    </Directed>
+    <FaceText
+      {...face}
+      metrics={metrics}
+      fontSize={fontSize}
+      numberOfLines={1}
+      style={{ position: 'absolute', top, start: beside, end: beside }}
+    />
   );
 }
 
@@ -93,7 +88,6 @@ export function OwnWordsCard({ family, width }: CatalogCardProps): ReactElement 
           </Text>
         ) : details && fontFamily ? (
           <Words
-            words={words}
             runs={runs}
             fontFamily={fontFamily}
             metrics={details.metrics}
@@ -109,6 +103,5 @@ export function OwnWordsCard({ family, width }: CatalogCardProps): ReactElement 
 
 const styles = StyleSheet.create({
   slot: { minHeight: SLOT.height, justifyContent: 'center', pointerEvents: 'none' },
-  line: { height: SLOT.height },
   placeholder: { width: '60%', height: 16, borderRadius: 8 },
 });

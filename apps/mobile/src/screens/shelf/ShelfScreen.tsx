@@ -1,5 +1,6 @@
 import type { Shelf } from '@letterloft/catalog';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useAnnouncement } from '../../components/Announcement';
 import { Banner } from '../../components/Banner';
 import { ChipRow } from '../../components/ChipRow';
 import { useCardLines } from '../../hooks/use-card-lines';
@@ -41,6 +42,7 @@ function useHeadedGroups(shelf: Shelf, sectionId: string | undefined): GridGroup
 function LargePreviewQuestion({ shelfId }: { shelfId: string }): ReactElement | null {
   const { t } = useWords();
   const answer = useLargePreviewQuestion(shelfId);
+  useAnnouncement(answer ? t('shelf.largePreviews') : '');
   if (!answer) return null;
   const actions = [
     { label: t('common.notNow'), onPress: (): void => answer(false) },
