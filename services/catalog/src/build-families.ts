@@ -65,5 +65,5 @@ export async function buildFamilies(
     if ('reason' in built) refused.push(leftOut(planned, built.check, built));
     else families.push({ planned, built, described: describeFamily(planned, built.measurements) });
   }
-  return { families, refused, rebuilt: stale.length - refused.length };
+  return { families, refused, rebuilt: families.filter(({ planned }) => stale.includes(planned)).length };
 }
