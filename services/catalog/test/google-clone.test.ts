@@ -34,6 +34,10 @@ const clone = {
     'Domine[wght].ttf': fourWeights(staticFont('Domine')),
     'OFL.txt': ofl('Copyright 2020 The Domine Project Authors, with Reserved Font Name Domine.'),
   }),
+  ...googleFamily('ufl/ubuntusansmono', 'Ubuntu Sans Mono', {
+    'UbuntuSansMono[wght].ttf': fourWeights(staticFont('Ubuntu Sans Mono')),
+    'UFL.txt': packageLicense('ubuntu-mono'),
+  }),
   ...googleFamily('ofl/assistant', 'Assistant', {
     'Assistant[wght].ttf': fourWeights(staticFont('Assistant')),
     'OFL.txt': ofl("Copyright 2020 The Assistant Project Authors, with Reserved Font Name 'Source'."),
@@ -223,6 +227,7 @@ describe('the report', () => {
     ['podkovavfbeta', 'has-readable-files', 'no METADATA.pb'],
     ['Pushster', 'has-unique-postscript-names', 'Lobster-Regular already belongs to Lobster'],
     ['Sansation', 'has-one-family-name', 'Sansation, Sansation Light'],
+    ['Ubuntu Sans Mono', 'respects-reserved-name', 'its name under the Ubuntu Font Licence'],
   ] as const;
 
   test.each(cases)('says why %s is left out', (name, check, reason) => {

@@ -5,6 +5,8 @@ export interface OpenLicense extends Omit<License, 'fullText'> {
   terms: RegExp;
   /** Finds a mention of the licence in a font's own notice. */
   mention: RegExp;
+  /** Every modified version must be renamed, whatever the copyright lines say. */
+  reservesFamilyName?: boolean;
 }
 
 /** Each phrase in turn, however the file wraps, spaces or marks up its lines. */
@@ -30,6 +32,7 @@ export const OPEN_LICENSES: OpenLicense[] = [
     url: 'https://ubuntu.com/legal/font-licence',
     terms: spanning('Ubuntu Font Licence Version 1 0 Preamble', 'other dealings in the font software'),
     mention: /ubuntu/i,
+    reservesFamilyName: true,
   },
   {
     id: 'Apache-2.0',

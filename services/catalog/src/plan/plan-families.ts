@@ -56,7 +56,10 @@ function planFamily(
     ...copies.map((copy) => copy.license?.open?.notice ?? ''),
     ...variableFonts.map((font) => font.copyright),
   ];
-  const reservedName = variable && notices.flatMap(reservedNamesIn).find((reserved) => binds(reserved, name));
+  const reservedNames = best.license?.open?.license.reservesFamilyName
+    ? [name]
+    : notices.flatMap(reservedNamesIn);
+  const reservedName = variable && reservedNames.find((reserved) => binds(reserved, name));
   const instantiable = variableFonts.filter((font) => !reservedName && font.outlines === 'glyf');
   const fonts = [...staticsOf(best), ...instantiable];
 
