@@ -126,6 +126,22 @@ test('a shelf redraws its visible cards in the typed words, and shares them with
   await expect(sampleField(page)).toHaveValue('Rose & 花');
 });
 
+test('typing in Try it loads nothing for the shelf beneath until the user goes back', async ({
+  page,
+  catalog,
+}) => {
+  await openShelf(page, 'Wedding');
+  await card(page, 'great-vibes').click();
+  await button(page, 'Try it').click();
+  await sampleField(page).pressSequentially('Rose & Ash', { delay: 100 });
+  await expect(sample(page)).toHaveText('Rose & Ash');
+  expect(fontRequests(catalog)).toEqual([previewFontUrl(catalog, 'Great Vibes')]);
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(card(page, 'tangerine')).toContainText('Rose & Ash');
+});
+
 test('a face that is still loading is cancelled when its card scrolls away', async ({ page, catalog }) => {
   const face = new RegExp(previewFontUrl(catalog, 'Great Vibes'));
   await page.route(face, () => undefined);

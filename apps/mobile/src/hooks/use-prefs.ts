@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import {
   analyticsToggled,
   languageChosen,
@@ -40,6 +41,17 @@ export function useLanguageChoice(): [UserPrefs['uiLanguage'], (language: UserPr
   return [chosen, choose];
 }
 
+/** A shelf keeps its words while Try it is open over it, or typing there would load the shelf's fonts too. */
+function useWhileInView<Value>(value: Value): Value {
+  const [held, hold] = useState(value);
+  useFocusEffect(useCallback(() => hold(value), [value]));
+  return held;
+}
+
+export function useOwnWords(): string {
+  return useWhileInView(useAppSelector((state) => state.prefs.sampleText));
+}
+
 export function useHasOwnWords(): boolean {
-  return useAppSelector((state) => state.prefs.sampleText.trim() !== '');
+  return useWhileInView(useAppSelector((state) => state.prefs.sampleText.trim() !== ''));
 }

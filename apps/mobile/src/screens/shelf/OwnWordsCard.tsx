@@ -14,7 +14,7 @@ import { CARD_INSETS } from '../../components/Card';
 import { FaceText, roomyLine } from '../../components/FaceText';
 import { SLOTS } from '../../components/lettering-fit';
 import { Text } from '../../components/Text';
-import { usePref } from '../../hooks/use-prefs';
+import { useOwnWords } from '../../hooks/use-prefs';
 import { useFamilyDetails, usePreviewFace } from '../../hooks/use-previews';
 import type { ScreenProps } from '../../hooks/use-stack';
 import { useWords } from '../../i18n/words';
@@ -66,7 +66,7 @@ export function OwnWordsCard({ family, width }: CatalogCardProps): ReactElement 
   const { t } = useWords();
   const { colors } = useTheme();
   const { shelfId } = useRoute<ScreenProps<'Shelf'>['route']>().params;
-  const words = useDeferredValue(onOneLine(usePref('sampleText')[0]));
+  const words = useDeferredValue(onOneLine(useOwnWords()));
   const { details } = useFamilyDetails(family);
   const runs = details ? splitByCoverage(words, details.ranges) : [];
   const missing = missingLetters(runs);

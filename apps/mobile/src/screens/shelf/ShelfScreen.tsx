@@ -71,7 +71,7 @@ function ShelfList({ shelf }: { shelf: Shelf }): ReactElement {
     </>
   );
   return (
-    <Screen title={catalogText(shelf.titleKey)} barColors={shelf.colors[useTheme().scheme]}>
+    <>
       <LargePreviewQuestion shelfId={shelf.id} />
       <FamilyGrid
         groups={filter.groups}
@@ -79,11 +79,18 @@ function ShelfList({ shelf }: { shelf: Shelf }): ReactElement {
         linesOf={linesOf}
         Card={useHasOwnWords() ? OwnWordsCard : undefined}
       />
-    </Screen>
+    </>
   );
 }
 
 export function ShelfScreen({ route }: ScreenProps<'Shelf'>): ReactElement {
   const shelf = useManifest().shelves.find(({ id }) => id === route.params.shelfId);
-  return shelf ? <ShelfList shelf={shelf} /> : <GoneScreen />;
+  const catalogText = useCatalogText();
+  const { scheme } = useTheme();
+  if (!shelf) return <GoneScreen />;
+  return (
+    <Screen title={catalogText(shelf.titleKey)} barColors={shelf.colors[scheme]}>
+      <ShelfList shelf={shelf} />
+    </Screen>
+  );
 }
