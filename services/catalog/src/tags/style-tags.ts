@@ -1,4 +1,5 @@
 import { STYLE_TAGS, type StyleTag } from '@letterloft/catalog';
+import { halloween } from '../../curation/shelves/halloween';
 import type { DescribedFamily, Measurements } from '../described-family';
 
 export interface Evidence extends Measurements, Pick<DescribedFamily, 'name' | 'categories' | 'tagScores'> {
@@ -105,7 +106,7 @@ const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
   playful: tagged(60, '/Expressive/Playful'),
   cute: tagged(60, '/Expressive/Cute'),
   elegant: tagged(50, '/Expressive/Sophisticated', '/Expressive/Fancy'),
-  spooky: tagged(80, '/Seasonal/Halloween'),
+  spooky: (family) => score(family, '/Seasonal/Halloween') >= 80 && !halloween.exclude?.includes(family.name),
   school: tagged(50, '/Purpose/Learn To Write'),
   color: ({ colorFont }) => colorFont,
   symbols: isSymbols,
