@@ -1,5 +1,6 @@
 import { STYLE_TAGS, type StyleTag } from '@letterloft/catalog';
 import { halloween } from '../../curation/shelves/halloween';
+import { handwriting } from '../../curation/shelves/handwriting';
 import type { DescribedFamily, Measurements } from '../described-family';
 
 export interface Evidence extends Measurements, Pick<DescribedFamily, 'name' | 'categories' | 'tagScores'> {
@@ -74,7 +75,9 @@ const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
   script: isScript,
   code: isFitForCode,
   display: ({ classes }) => classes.includes('display'),
-  handwriting: isHandwriting,
+  // The tags mostly judge Latin letters, and so miss Arabic and Japanese hands that the shelf picks.
+  handwriting: (family) =>
+    isHandwriting(family) || handwriting.sections.some(({ picks }) => picks.includes(family.name)),
   mono: (family) => family.shape.fixedPitch && !isSymbols(family),
   slab: (family) => family.classes.includes('slab-serif') || score(family, '/Slab/') >= 50,
   didone: tagged(50, '/Serif/Didone', '/Serif/Fat Face', '/Serif/Modern'),
