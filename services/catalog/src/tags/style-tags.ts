@@ -77,7 +77,7 @@ const RULES: Record<StyleTag, (family: Evidence) => boolean> = {
   display: ({ classes }) => classes.includes('display'),
   // The tags mostly judge Latin letters, and so miss Arabic and Japanese hands that the shelf picks.
   handwriting: (family) =>
-    isHandwriting(family) || handwriting.sections.some(({ picks }) => picks.includes(family.name)),
+    isHandwriting(family) || handwriting.sections.some(({ picks }) => picks?.includes(family.name)),
   mono: (family) => family.shape.fixedPitch && !isSymbols(family),
   slab: (family) => family.classes.includes('slab-serif') || score(family, '/Slab/') >= 50,
   didone: tagged(50, '/Serif/Didone', '/Serif/Fat Face', '/Serif/Modern'),
