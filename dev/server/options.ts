@@ -1,4 +1,5 @@
 import { MAX_MANIFEST_BYTES, parseManifest } from '@letterloft/catalog';
+import { typedPath } from '@letterloft/catalog-service/typed-path';
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -19,8 +20,7 @@ function checkedPort(value: string): number {
 }
 
 function checkedDir(option: string, value: string): string {
-  // npm runs a script in the repository's root, and says in INIT_CWD where the command was typed.
-  const dir = path.resolve(process.env.INIT_CWD ?? '', value);
+  const dir = typedPath(value);
   if (value !== '' && (!existsSync(dir) || statSync(dir).isDirectory())) return dir;
   throw new Error(`${option} takes a folder, and "${value}" is not one.`);
 }

@@ -32,5 +32,8 @@ export const familyDetailsSchema = v.object({
   characterGrids: v.array(v.object({ script: v.string(), characters: v.string(), image: artworkSchema })),
 });
 
+/** The text of a family's details.json. */
+export const familyDetailsFile = v.pipe(v.string(), v.parseJson(), familyDetailsSchema);
+
 export type FamilyDetails = v.InferOutput<typeof familyDetailsSchema>;
 export type FaceMetrics = FamilyDetails['metrics'];

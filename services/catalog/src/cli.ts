@@ -1,12 +1,9 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { buildCatalog, CatalogError, progressBar, summarize } from './index';
 import { messageOf } from './problem';
+import { typedPath } from './typed-path';
 
 const USAGE = 'Usage: npm run catalog -- --source DIR [--source DIR ...] --out DIR';
-
-/** npm runs a script in the project's root, wherever the user typed the command. */
-const fromUsersFolder = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
 
 async function main(): Promise<string> {
   const { source, out, help } = parseArgs({
@@ -20,9 +17,9 @@ async function main(): Promise<string> {
   if (!source?.every(Boolean)) throw new CatalogError(`--source is missing. ${USAGE}`);
   if (!out) throw new CatalogError(`--out is missing. ${USAGE}`);
 
-  const folder = fromUsersFolder(out);
+  const folder = typedPath(out);
   const report = await buildCatalog({
-    sources: source.map(fromUsersFolder),
+    sources: source.map(typedPath),
     out: folder,
     onProgress: progressBar(),
   });

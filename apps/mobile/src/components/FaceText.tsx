@@ -1,12 +1,12 @@
 import { textDirection, type FaceMetrics, type TextRun } from '@letterloft/catalog';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextLayoutEvent, type TextStyle, type ViewStyle } from 'react-native';
+import { DIRECTION_MARKS } from '../i18n/bidi';
 import { useTheme } from '../theme/theme';
 import { Directed } from './Directed';
 import { ALIGN_START } from './Text';
 
 const MISSING = '□';
-const DIRECTION_MARKS = { ltr: '\u200e', rtl: '\u200f' };
 
 /** A line tall enough for all of a font's ink, in ems. Platforms centre the font's own line box in it. */
 export function roomyLine({ ascent, descent, inkAbove, inkBelow }: FaceMetrics): {

@@ -1,11 +1,9 @@
 import 'intl-pluralrules';
 import type { InterfaceLanguage } from '@letterloft/catalog';
 import { createInstance, type i18n } from 'i18next';
+import { isolate } from './bidi';
 import { directionOf } from './languages';
 import { TRANSLATIONS } from './locales';
-
-/** Unicode's first-strong isolate, inside which a font's name keeps its own direction. */
-export const isolate = (text: string): string => `\u2068${text}\u2069`;
 
 export function createI18n(language: InterfaceLanguage): i18n {
   const instance = createInstance();

@@ -1,4 +1,4 @@
-import { familyDetailsSchema, type FamilyDetails } from '@letterloft/catalog';
+import { familyDetailsFile, type FamilyDetails } from '@letterloft/catalog';
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import * as v from 'valibot';
 import type { Services } from './store';
@@ -23,8 +23,6 @@ const runJob: BaseQueryFn<Job, unknown, string> = ({ run, bytes = 0 }, { extra, 
     .finally(() => clearTimeout(timer));
 };
 
-const detailsFile = v.pipe(v.string(), v.parseJson(), familyDetailsSchema);
-
 /** Families' details and preview faces. Screens that ask for the same one share one request. */
 export const previewsApi = createApi({
   reducerPath: 'previews',
@@ -34,9 +32,9 @@ export const previewsApi = createApi({
       query: (url) => ({
         run: async ({ previewCache, ports }, signal) => {
           const isSound = (content: Uint8Array): boolean =>
-            v.is(detailsFile, new TextDecoder().decode(content));
+            v.is(familyDetailsFile, new TextDecoder().decode(content));
           const path = await previewCache.obtain({ url, styleId: null, isSound }, signal);
-          return v.parse(detailsFile, await ports.cache.readText(path));
+          return v.parse(familyDetailsFile, await ports.cache.readText(path));
         },
       }),
     }),

@@ -18,11 +18,6 @@ export function createReactions(ports: Ports): Middleware {
     effect: (_, { getState }) => ports.storage.setItem(PREFS_KEY, storedPrefs.encode(getState().prefs)),
   });
 
-  startListening({
-    predicate: (_, state, previous) => state.environment.online && !previous.environment.online,
-    effect: (_, { dispatch }) => dispatch(refreshCatalog()),
-  });
-
   // Signing in to a Wi-Fi network, or a host coming back, changes nothing that the system reports.
   startListening({
     actionCreator: refreshEnded,

@@ -22,7 +22,9 @@ const followNetwork =
         const cameBack = connection.online && !getState().environment.online;
         dispatch(connectionReported(connection));
         dispatch(connectionChanged(connection.online));
-        if (cameBack) dispatch(onOnline());
+        if (!cameBack) return;
+        void dispatch(refreshCatalog());
+        dispatch(onOnline());
       }),
     );
   };

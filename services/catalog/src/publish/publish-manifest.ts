@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, rmdirSync, rmSync, statSync } fr
 import { dirname, join, posix } from 'node:path';
 import {
   detailsUrl,
-  familyDetailsSchema,
+  familyDetailsFile,
   parseManifest,
   type CatalogManifest,
   type Family,
@@ -34,8 +34,7 @@ export function checkOutputFolder(out: string): void {
 /** Its files, and its assets folder with a slash at the end. */
 function urlsOf(family: Family, out: string): string[] {
   const path = join(out, detailsUrl(family));
-  const schema = v.pipe(v.string(), v.parseJson(), familyDetailsSchema);
-  const details = v.safeParse(schema, existsSync(path) && readFileSync(path, 'utf8'));
+  const details = v.safeParse(familyDetailsFile, existsSync(path) && readFileSync(path, 'utf8'));
   const { styles = [], characterGrids = [] } = details.success ? details.output : {};
   return [
     family.assetsUrl,

@@ -1,11 +1,8 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { typedPath } from '../typed-path';
 import { writeSheets } from './write-sheets';
 
 const USAGE = 'Usage: npm run sheets -- --catalog DIR --out DIR [--shelf ID] [--language TAG] [--dark]';
-
-// npm runs scripts in the project's root and says here where the command was typed.
-const typedPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);
 
 try {
   const { catalog, out, shelf, language, dark } = parseArgs({
